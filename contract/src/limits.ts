@@ -1,0 +1,10 @@
+export const MIN_MODEL_YEAR = 1950;
+export const MAX_KM = 9_999_999;
+export const MAX_PRICE_REAIS = 99_999_999;
+export const MAX_DESCRIPTION_LENGTH = 2000;
+export const MAX_SEARCH_TEXT_LENGTH = 200;
+export const MAX_PHOTO_COUNT = 20;
+export const MAX_PHOTO_BYTES = 20 * 1024 * 1024;
+export const MAX_BULK_ROW_COUNT = 300;
+export const MAX_REPORT_DAY_COUNT = 3660;
+export const ACTIVE_AD_LIMITS = { free: 3, monthly: 300, annual: 300 } as const;
