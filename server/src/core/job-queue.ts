@@ -1,0 +1,29 @@
+import { sql } from 'drizzle-orm';
+import type { Executor } from './database';
+
+interface JobOptions {
+  /** A waiting job with the same key is replaced instead of duplicated. */
+  jobKey?: string;
+  /** Jobs of one queue run one at a time across all instances. */
+  queueName?: string;
+  maxAttempts?: number;
+  runAt?: Date;
+}
+
+/** Queues a job. Inside a transaction, the job exists exactly when the transaction commits. */
+export async function enqueueJob(
+  executor: Executor,
+  jobName: string,
+  payload: object = {},
+  { jobKey, queueName, maxAttempts, runAt }: JobOptions = {},
+): Promise<void> {
+  await executor.execute(sql`
+    select graphile_worker.add_job(
+      ${jobName},
+      ${JSON.stringify(payload)}::json,
+      queue_name => ${queueName ?? null},
+      run_at => ${runAt ?? null},
+      max_attempts => ${maxAttempts ?? null},
+      job_key => ${jobKey ?? null}
+    )`);
+}
