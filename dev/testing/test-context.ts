@@ -1,7 +1,7 @@
 import { connectDatabase } from '@tabelou/server/core/database';
+import { createLogger } from '@tabelou/server/core/logger';
 import { migrateDatabase } from '@tabelou/server/core/migrations';
 import type { ServiceContext } from '@tabelou/server/services/context';
-import { pino } from 'pino';
 import { createTestDatabase } from './test-database';
 
 export interface TestContext {
@@ -24,7 +24,7 @@ export async function createTestContext(
   overrides: Partial<ServiceContext> = {},
 ): Promise<TestContext> {
   const testDatabase = await createTestDatabase();
-  const logger = pino({ level: process.env.LOG_LEVEL ?? 'error' });
+  const logger = createLogger(process.env.LOG_LEVEL ?? 'error');
   const database = await connectDatabase({ url: testDatabase.url }, logger);
   await migrateDatabase(database);
   return {

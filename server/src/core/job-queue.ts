@@ -1,4 +1,6 @@
 import { sql } from 'drizzle-orm';
+import { Logger as WorkerLogger } from 'graphile-worker';
+import type { Logger } from 'pino';
 import type { Executor } from './database';
 
 interface JobOptions {
@@ -26,4 +28,11 @@ export async function enqueueJob(
       max_attempts => ${maxAttempts ?? null},
       job_key => ${jobKey ?? null}
     )`);
+}
+
+/** Forwards graphile-worker's messages without their metadata, which holds job payloads. */
+export function createWorkerLogger(logger: Logger): WorkerLogger {
+  return new WorkerLogger(() => (level, message) => {
+    logger[['error', 'warning'].includes(level) ? 'warn' : 'debug'](message);
+  });
 }
