@@ -33,7 +33,8 @@ export async function createApp({
 }: AppDependencies): Promise<FastifyInstance> {
   const { corsOrigins, trustedProxies, rateLimitPerMinute } = { ...readHttpConfig({}), ...http };
   const app: FastifyInstance = Fastify({
-    https: tlsOptions,
+    // Nothing reads Host, and Node's own refusal of a request without it would lack HSTS.
+    https: { ...tlsOptions, requireHostHeader: false },
     trustProxy: trustedProxies.length > 0 && trustedProxies,
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -59,6 +60,9 @@ export async function createApp({
   app.addHook('onRequest', (_request, reply, done) => {
     reply.headers(SECURITY_HEADERS);
     done();
+  });
+  app.server.on('checkExpectation', (_request, response) => {
+    response.writeHead(417, SECURITY_HEADERS).end();
   });
   if (corsOrigins.length > 0) {
     await app.register(cors, {
