@@ -1,0 +1,21 @@
+/** The `modelYear` of a version's 0 km value. */
+export const ZERO_KM_YEAR = 0;
+
+/** The unit of caching and refreshing: a version's rows for one model year, one per fuel. */
+export interface ValueKey {
+  fipeCode: string;
+  modelYear: number;
+}
+
+export function formatValueKey({ fipeCode, modelYear }: ValueKey): string {
+  return `${fipeCode}/${modelYear}`;
+}
+
+export function groupByValueKey<Row extends ValueKey>(rows: Row[]): Map<string, Row[]> {
+  const groups = new Map<string, Row[]>();
+  for (const row of rows) {
+    const keyText = formatValueKey(row);
+    groups.set(keyText, [...(groups.get(keyText) ?? []), row]);
+  }
+  return groups;
+}
