@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { z } from 'zod';
 import type { DatabaseConfig } from './database-connection';
 import { CommandError } from './errors';
@@ -8,6 +9,12 @@ export interface HttpConfig {
   trustedProxies: string[];
   /** Requests per client address on one instance. */
   rateLimitPerMinute: number;
+}
+
+/** Returns the environment, completed from the working directory's `.env` if there is one. */
+export function loadEnvironment(): NodeJS.ProcessEnv {
+  if (existsSync('.env')) process.loadEnvFile();
+  return process.env;
 }
 
 /**
@@ -30,14 +37,12 @@ export function parseSettings<Schema extends z.ZodType>(
   throw new CommandError([...new Set(problems)].join(' '));
 }
 
-export function createListSchema<Item extends z.ZodType<unknown, string>>(
-  itemSchema: Item,
-): z.ZodType<z.output<Item>[]> {
+export function createListSchema(itemSchema: z.ZodType<string, string>): z.ZodType<string[]> {
   return z
     .string()
     .transform((text) => text.split(/[\s,]+/).filter(Boolean))
-    .pipe(z.array<z.ZodType<unknown, string>>(itemSchema))
-    .default([]) as z.ZodType<z.output<Item>[]>;
+    .pipe(z.array(itemSchema))
+    .default([]);
 }
 
 function createIntegerSchema(min: number, max: number): z.ZodCoercedNumber {
@@ -45,7 +50,7 @@ function createIntegerSchema(min: number, max: number): z.ZodCoercedNumber {
 }
 
 export const portSchema = createIntegerSchema(0, 65_535);
-export const httpsUrlSchema = z.url({ protocol: /^https$/, error: 'set it to an https:// URL' });
+export const httpsUrlSchema = z.url('set it to an https:// URL').startsWith('https://');
 export const baseUrlSchema = httpsUrlSchema.transform((url) => url.replace(/\/+$/, ''));
 
 export function readLogLevel(env: NodeJS.ProcessEnv, defaultLevel: string): string {

@@ -1,13 +1,13 @@
 import pg from 'pg';
 import { isConnectionError } from './connection-errors';
-import { CommandError } from './errors';
+import { ApiError, CommandError } from './errors';
 import { serializeError } from './logger';
 
 /** Below the 30 seconds that Kubernetes allows between SIGTERM and SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 25_000;
 
 function describeFailure(error: unknown): unknown {
-  if (error instanceof CommandError) return error.message;
+  if (error instanceof CommandError || error instanceof ApiError) return error.message;
   const cause = (error instanceof Error && error.cause) || error;
   if (cause instanceof pg.DatabaseError) return `PostgreSQL: ${serializeError(cause).message}`;
   if (isConnectionError(cause)) {
