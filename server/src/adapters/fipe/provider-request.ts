@@ -1,13 +1,13 @@
 import { HttpsError, type HttpsClient, type HttpsResponse } from '../../core/https-client';
 import { FipeProviderError } from '../../services/fipe/providers';
 
-function parseRetryAfter(header = ''): number | Date | undefined {
-  if (/^\d+$/.test(header)) return Number(header);
-  return Number.isNaN(Date.parse(header)) ? undefined : new Date(header);
-}
-
 /** The pause after an HTTP 429 that has no usable `Retry-After`. */
 const DEFAULT_RETRY_AFTER_SECONDS = 600;
+
+function parseRetryAfter(header = ''): number | Date | undefined {
+  if (/^\d+$/.test(header)) return Number(header);
+  return header.endsWith(' GMT') && Date.parse(header) ? new Date(header) : undefined;
+}
 
 /** Resolves with a 200 or 404 response. Errors quote no response body, which could echo the token. */
 export async function sendProviderRequest(
