@@ -1,6 +1,17 @@
 import { OUTLIER_THRESHOLD_PERCENT } from '@tabelou/contract';
 import { sql } from 'drizzle-orm';
-import { bigint, index, integer, pgTable, smallint, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  index,
+  integer,
+  pgTable,
+  smallint,
+  text,
+  unique,
+  uuid,
+  type ExtraConfigColumn,
+  type IndexBuilder,
+} from 'drizzle-orm/pg-core';
 import { AS_NUMBER, fuelEnum, vehicleTypeEnum } from './columns';
 import { vehicles } from './vehicles';
 
@@ -52,39 +63,39 @@ export const adSearch = pgTable(
     fipeCode: text(),
   },
   (table) => {
-    const { vehicleId, publishedAtMs, askingPriceCentavos, dealScore } = table;
-    // Every index carries every filtered column, so that a search reads no table page.
-    const filtered = [table.titleId, table.km, table.fuel, table.differencePercent] as const;
-    const tail = [table.cityId, ...filtered, table.modelYear] as const;
-    const byNewest = [publishedAtMs, vehicleId, askingPriceCentavos] as const;
-    const byPrice = [askingPriceCentavos, vehicleId] as const;
+    const { type, modelId, cityId, modelYear, dealScore } = table;
+    const byNewest = [table.publishedAtMs, table.vehicleId];
+    const byPrice = [table.askingPriceCentavos, table.vehicleId];
+    const filteredColumns = [
+      ...[table.askingPriceCentavos, type, table.titleId, cityId, table.km, modelYear],
+      ...[table.fuel, table.differencePercent],
+    ];
+    // Filtered columns are trailing keys: unlike INCLUDE columns, the index scan itself tests them.
+    function createCoveringIndex(name: string, keys: ExtraConfigColumn[]): IndexBuilder {
+      const columns = [...new Set([...keys, ...filteredColumns])] as [ExtraConfigColumn];
+      return index(`ad_search_${name}_index`).on(...columns);
+    }
     return [
-      index('ad_search_type_newest_index').on(table.type, ...byNewest, ...tail),
-      index('ad_search_type_price_index').on(table.type, ...byPrice, ...tail),
-      index('ad_search_type_deal_index').on(table.type, dealScore, ...byNewest, ...tail),
-      index('ad_search_model_newest_index').on(table.modelId, ...byNewest, ...tail),
-      index('ad_search_model_price_index').on(table.modelId, ...byPrice, ...tail),
-      index('ad_search_model_deal_index').on(table.modelId, dealScore, ...byNewest, ...tail),
-      index('ad_search_city_index').on(
-        table.cityId,
-        ...byNewest,
-        table.type,
-        ...filtered,
-        table.modelYear,
-        dealScore,
-      ),
+      createCoveringIndex('newest', byNewest),
+      createCoveringIndex('deal', [dealScore, ...byNewest]),
+      createCoveringIndex('type_price', [type, ...byPrice]),
+      createCoveringIndex('model_newest', [modelId, ...byNewest]),
+      createCoveringIndex('model_deal', [modelId, dealScore, ...byNewest]),
+      createCoveringIndex('model_price', [modelId, ...byPrice]),
+      createCoveringIndex('city_newest', [cityId, ...byNewest, dealScore]),
+      createCoveringIndex('year_price', [modelYear, ...byPrice, ...byNewest, dealScore]),
       index('ad_search_fipe_code_index').on(table.fipeCode),
     ];
   },
 );
+export type AdSearchRow = typeof adSearch.$inferSelect;
 
 /** Repricing that is still to be done. A row is deleted with the last batch of its ads. */
 export const repricingRequests = pgTable('repricing_requests', {
   id: bigint(AS_NUMBER).primaryKey().generatedAlwaysAsIdentity(),
   /** Null selects every ad. */
   fipeCodes: text().array(),
-  /** The sort key of the last ad of the last committed batch; all null before the first batch. */
-  lastType: vehicleTypeEnum(),
+  /** The sort key of the last ad of the last committed batch; null before the first batch. */
   lastPublishedAtMs: bigint(AS_NUMBER),
   lastVehicleId: uuid(),
 });

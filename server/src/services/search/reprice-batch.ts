@@ -5,10 +5,7 @@ import { vehicles } from '../../models/vehicles';
 import type { ServiceContext } from '../context';
 import { findDifferencePercents, PRICING_COLUMNS } from './difference-percents';
 
-export type RepricingPosition = Pick<
-  RepricingRequestRow,
-  'lastType' | 'lastPublishedAtMs' | 'lastVehicleId'
->;
+type RepricingPosition = Pick<RepricingRequestRow, 'lastPublishedAtMs' | 'lastVehicleId'>;
 
 interface BatchResult {
   updatedCount: number;
@@ -53,16 +50,15 @@ async function storeDifferences(
 export async function repriceBatch(
   context: ServiceContext,
   transaction: Transaction,
-  { fipeCodes, lastType, lastPublishedAtMs, lastVehicleId }: RepricingRequestRow,
+  { fipeCodes, lastPublishedAtMs, lastVehicleId }: RepricingRequestRow,
   batchSize: number,
 ): Promise<BatchResult> {
   // Publication order is close to the tables' physical order, so a batch touches few pages.
-  const sortKey = [adSearch.type, adSearch.publishedAtMs, adSearch.vehicleId];
+  const sortKey = [adSearch.publishedAtMs, adSearch.vehicleId];
   const ads = await transaction
     .select({
       ...PRICING_COLUMNS,
       vehicleId: adSearch.vehicleId,
-      type: adSearch.type,
       publishedAtMs: adSearch.publishedAtMs,
       storedPercent: adSearch.differencePercent,
       rowVersion: sql<string>`${adSearch}.xmin`,
@@ -74,7 +70,7 @@ export async function repriceBatch(
         fipeCodes
           ? sql`${adSearch.fipeCode} = any(${sql.param(fipeCodes)})`
           : isNotNull(adSearch.fipeCode),
-        sql`${sortKey} > ${[lastType, lastPublishedAtMs, lastVehicleId]}`.if(lastVehicleId),
+        sql`${sortKey} > ${[lastPublishedAtMs, lastVehicleId]}`.if(lastVehicleId),
       ),
     )
     .orderBy(...sortKey)
@@ -95,7 +91,6 @@ export async function repriceBatch(
       .flatMap((change) => change.fipeCode ?? []),
     nextPosition: lastAd
       ? {
-          lastType: lastAd.type,
           lastPublishedAtMs: lastAd.publishedAtMs,
           lastVehicleId: lastAd.vehicleId,
         }

@@ -1,0 +1,89 @@
+import {
+  BELOW_THRESHOLD_PERCENT,
+  toCentavos,
+  type Fuel,
+  type SearchQuery,
+  type VehicleType,
+} from '@tabelou/contract';
+import { groupBy } from '../catalogue/group-by';
+import { findCityIdsWithin, getCity, listCities } from '../cities/cities';
+import { intersectTerms, listBits, type Bitmap } from './text/bitmap';
+import { parseSearchText } from './text/parse-search-text';
+import { getBrandWord, getModelWord, type WordIndex } from './text/word-index';
+
+/** A search in terms of `ad_search` columns. An undefined member restricts nothing. */
+export interface Criteria {
+  type?: VehicleType;
+  fuel?: Fuel;
+  yearMin?: number;
+  yearMax?: number;
+  priceMinCentavos?: number;
+  priceMaxCentavos?: number;
+  kmMax?: number;
+  differencePercentMax?: number;
+  cityIds?: Set<number>;
+  titleBitmap?: Bitmap;
+  /** The models of the titles in `titleBitmap`. */
+  modelIds?: Set<number>;
+}
+
+const CITY_IDS_BY_STATE = new Map(
+  [...groupBy(listCities(), (city) => city.state)].map(([state, cities]) => [
+    state,
+    new Set(cities.map((city) => city.id)),
+  ]),
+);
+
+function resolveCityIds({ state, cityId, radiusKm }: SearchQuery): Set<number> | undefined {
+  const stateCityIds = state && CITY_IDS_BY_STATE.get(state);
+  if (cityId === undefined) return stateCityIds;
+  const city = getCity(cityId);
+  const cityIds = radiusKm === undefined ? [cityId] : findCityIdsWithin(city, radiusKm);
+  return new Set(stateCityIds ? cityIds.filter((id) => stateCityIds.has(id)) : cityIds);
+}
+
+export function hasNameFilter({ q, brand, model }: SearchQuery): boolean {
+  return Boolean(q || brand || model);
+}
+
+/** Resolves the text, brand and model. A year in the text narrows the year filter. */
+export function resolveNameFilters(
+  index: WordIndex,
+  query: SearchQuery,
+  maxModelYear: number,
+): Criteria {
+  const { terms, modelYears } = query.q
+    ? parseSearchText(index, query.q, maxModelYear)
+    : { terms: [], modelYears: [] };
+  if (query.brand) terms.push(index.findExact(getBrandWord(query.brand)));
+  if (query.model) terms.push(index.findExact(getModelWord(query.model)));
+
+  const criteria: Criteria = {};
+  if (modelYears.length > 0) {
+    criteria.yearMin = Math.max(Math.min(...modelYears), query.yearMin ?? 0);
+    criteria.yearMax = Math.min(Math.max(...modelYears), query.yearMax ?? Infinity);
+  }
+  if (terms.length > 0) {
+    criteria.titleBitmap = intersectTerms(index, 'titleIds', terms);
+    criteria.modelIds = new Set();
+    for (const titleId of listBits(criteria.titleBitmap)) {
+      const modelId = index.modelsByTitleId[titleId]?.id;
+      if (modelId !== undefined) criteria.modelIds.add(modelId);
+    }
+  }
+  return criteria;
+}
+
+export function resolveColumnFilters(query: SearchQuery): Criteria {
+  return {
+    type: query.type,
+    fuel: query.fuel,
+    yearMin: query.yearMin,
+    yearMax: query.yearMax,
+    priceMinCentavos: query.priceMin && toCentavos(query.priceMin),
+    priceMaxCentavos: query.priceMax && toCentavos(query.priceMax),
+    kmMax: query.kmMax,
+    differencePercentMax: query.belowFipeOnly ? BELOW_THRESHOLD_PERCENT : undefined,
+    cityIds: resolveCityIds(query),
+  };
+}
