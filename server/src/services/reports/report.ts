@@ -1,0 +1,71 @@
+import { toReais, type Report, type ReportPeriod, type ReportQuery } from '@tabelou/contract';
+import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { formatVehicleTitle, getDealerStock } from '../alerts/dealer-stock';
+import { groupBy } from '../catalogue/group-by';
+import type { ServiceContext } from '../context';
+import { resolveReportPeriod } from './report-period';
+import { listSalesGroups, sumSales, type SalesGroup } from './sales';
+import { sumStockCost } from './stock-cost';
+
+const MISSING_BRAND_LABEL = 'Sem marca';
+const MONDAY = 1;
+
+function summarizeProfit(groups: SalesGroup[]): { profit: number; soldCount: number } {
+  const { profitCentavos, costedSaleCount } = sumSales(groups);
+  return { profit: toReais(profitCentavos), soldCount: costedSaleCount };
+}
+
+function buildProfitByBrand(groups: SalesGroup[]): Report['profitByBrand'] {
+  return [...groupBy(groups, (group) => group.brand ?? MISSING_BRAND_LABEL)]
+    .map(([brand, brandGroups]) => ({ brand, ...summarizeProfit(brandGroups) }))
+    .filter(({ soldCount }) => soldCount > 0)
+    .sort(
+      (first, second) =>
+        second.profit - first.profit || first.brand.localeCompare(second.brand, 'pt-BR'),
+    );
+}
+
+function buildWeeklyProfit(
+  groups: SalesGroup[],
+  { from, to }: ReportPeriod,
+): Report['weeklyProfit'] {
+  const groupsByWeek = groupBy(groups, (group) => group.weekStartDate);
+  const interval = { start: parseISO(from), end: parseISO(to) };
+  return eachWeekOfInterval(interval, { weekStartsOn: MONDAY }).map((monday) => {
+    const startDate = format(monday, 'yyyy-MM-dd');
+    const week = format(monday, "RRRR-'W'II");
+    return { week, startDate, ...summarizeProfit(groupsByWeek.get(startDate) ?? []) };
+  });
+}
+
+export async function getReport(
+  context: ServiceContext,
+  userId: string,
+  query: ReportQuery,
+): Promise<Report> {
+  const period = resolveReportPeriod(query, context.getNow());
+  const [{ settings, idleVehicles }, groups] = await Promise.all([
+    getDealerStock(context, userId),
+    listSalesGroups(context, userId, period),
+  ]);
+  const { profitCentavos, saleCount, costedSaleCount } = sumSales(groups);
+  return {
+    ...period,
+    totalProfit: toReais(profitCentavos),
+    soldCount: saleCount,
+    missingCostCount: saleCount - costedSaleCount,
+    profitByBrand: buildProfitByBrand(groups),
+    weeklyProfit: buildWeeklyProfit(groups, period),
+    idleDays: settings.idleDays,
+    idleCapital: sumStockCost(idleVehicles),
+    idleVehicles: idleVehicles.map((vehicle) => ({
+      vehicleId: vehicle.id,
+      title: formatVehicleTitle(vehicle),
+      daysInStock: vehicle.daysInStock,
+      cost: sumStockCost([vehicle]),
+      isCostMissing: vehicle.purchaseCostCentavos === null,
+    })),
+  };
+}
