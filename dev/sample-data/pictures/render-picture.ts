@@ -9,8 +9,8 @@ import { PAINT_COLOURS, type PaintColour } from './paint';
 import { fillPath, getEllipsePath, transformLayers, type Drawing } from './shapes';
 import { drawTruckSide } from './truck-side';
 
-const PICTURE_WIDTH = 1200;
-const PICTURE_HEIGHT = 900;
+export const PICTURE_WIDTH = 1200;
+export const PICTURE_HEIGHT = 900;
 /** The vehicle stays inside both a centred square crop and a centred 16:10 crop. */
 const MAX_VEHICLE_WIDTH = 850;
 const MAX_VEHICLE_HEIGHT = 500;
