@@ -27,19 +27,23 @@ export type ReportPeriod = z.infer<typeof reportPeriodSchema>;
 export const reportQuerySchema = z.object(reportPeriodSchema.shape).partial();
 export type ReportQuery = z.infer<typeof reportQuerySchema>;
 
+const costedSaleCountSchema = z.int().describe('Sales with a purchase cost');
+
 export const reportSchema = z.object({
   from: z.string(),
   to: z.string(),
   totalProfit: z.number(),
   soldCount: z.int().describe('All sales of the period, those with a missing cost included'),
   missingCostCount: z.int(),
-  profitByBrand: z.array(z.object({ brand: z.string(), profit: z.number(), soldCount: z.int() })),
+  profitByBrand: z.array(
+    z.object({ brand: z.string(), profit: z.number(), soldCount: costedSaleCountSchema }),
+  ),
   weeklyProfit: z.array(
     z.object({
       week: z.string().describe('ISO week, such as 2026-W53'),
       startDate: z.string().describe("The week's Monday"),
       profit: z.number(),
-      soldCount: z.int(),
+      soldCount: costedSaleCountSchema,
     }),
   ),
   idleDays: z.int(),

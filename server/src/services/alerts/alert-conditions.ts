@@ -1,12 +1,15 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { adSearch, adTitles } from '../../models/ad-search';
+import { normalizeBrandName } from './brand-names';
 import type { DealerStock } from './dealer-stock';
 
 /** A brand counts per vehicle type: a dealer of Honda cars is not offered Honda motorcycles. */
 export const AD_BRAND_KEY = sql<string>`concat(${adTitles.type}, ':', ${adTitles.brand})`;
 
 export function getStockBrandKeys({ activeVehicles }: DealerStock): Set<string> {
-  return new Set(activeVehicles.map(({ type, brand }) => `${type}:${brand}`));
+  return new Set(
+    activeVehicles.map(({ type, brand }) => `${type}:${normalizeBrandName(brand ?? '')}`),
+  );
 }
 
 /** Whether the alert's condition holds now, whatever its stored state. */

@@ -2,6 +2,7 @@ import { toReais, type Report, type ReportPeriod, type ReportQuery } from '@tabe
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { normalizeBrandName } from '../alerts/brand-names';
 import { formatVehicleTitle, getDealerStock } from '../alerts/dealer-stock';
 import { groupBy } from '../catalogue/group-by';
 import type { ServiceContext } from '../context';
@@ -17,9 +18,18 @@ function summarizeProfit(groups: SalesGroup[]): { profit: number; soldCount: num
   return { profit: toReais(profitCentavos), soldCount: costedSaleCount };
 }
 
+/** Prefers the catalogue's spelling, but never shows one that no vehicle has. */
+function selectBrandLabel(normalizedName: string | null, groups: SalesGroup[]): string {
+  const group = groups.find(({ brand }) => brand === normalizedName) ?? groups[0];
+  return group?.brand ?? MISSING_BRAND_LABEL;
+}
+
 function buildProfitByBrand(groups: SalesGroup[]): Report['profitByBrand'] {
-  return [...groupBy(groups, (group) => group.brand ?? MISSING_BRAND_LABEL)]
-    .map(([brand, brandGroups]) => ({ brand, ...summarizeProfit(brandGroups) }))
+  return [...groupBy(groups, ({ brand }) => brand && normalizeBrandName(brand))]
+    .map(([name, brandGroups]) => ({
+      brand: selectBrandLabel(name, brandGroups),
+      ...summarizeProfit(brandGroups),
+    }))
     .filter(({ soldCount }) => soldCount > 0)
     .sort(
       (first, second) =>
