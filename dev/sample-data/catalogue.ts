@@ -1,9 +1,8 @@
-import { buildFipeCode, getBusinessDate, type Fuel, type VehicleType } from '@tabelou/contract';
+import { buildFipeCode, type Fuel, type VehicleType } from '@tabelou/contract';
 import type { FipeTable } from '@tabelou/server/services/fipe-table-file/fipe-table';
+import { getBusinessMonth, shiftMonth } from '@tabelou/server/services/fipe/months';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
-import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { subMonths } from 'date-fns/subMonths';
 import { SAMPLE_MODELS } from './models';
 import type { BodyStyle } from './pictures/render-picture';
 
@@ -86,8 +85,7 @@ function listModelYears({ firstYear, lastYear }: SampleVersion): (number | null)
 export function buildSampleTables(now: Date): FipeTable[] {
   return Array.from({ length: HISTORY_MONTH_COUNT }, (_, index) => {
     const ageInMonths = HISTORY_MONTH_COUNT - 1 - index;
-    const date = subMonths(parseISO(getBusinessDate(now)), ageInMonths);
-    const referenceMonth = lightFormat(date, 'yyyy-MM');
+    const referenceMonth = shiftMonth(getBusinessMonth(now), -ageInMonths);
     const rows = SAMPLE_VERSIONS.flatMap((version) =>
       listModelYears(version).map((modelYear) => ({
         type: version.type,

@@ -53,17 +53,15 @@ function insertRows(context: ServiceContext, ads: SampleAd[], options: SeedOptio
     );
     await transaction.insert(photos).values(photoSets.flat().map(({ row }) => row));
     const userId = getUser(BUYER_AUTH_ID).id;
-    await transaction
-      .insert(favorites)
-      .values(
-        ads
-          .filter(({ spec }) => spec.isFavorite)
-          .map(({ id, identity }) => ({
-            userId,
-            vehicleId: id,
-            title: formatVehicleTitle(identity),
-          })),
-      );
+    await transaction.insert(favorites).values(
+      ads
+        .filter(({ spec }) => spec.isFavorite)
+        .map(({ id, identity }) => ({
+          userId,
+          vehicleId: id,
+          title: formatVehicleTitle(identity),
+        })),
+    );
     const vehicleIds = ads.map(({ id }) => id);
     await syncAdSearch(context, transaction, vehicleIds);
     await enqueueJob(transaction, generateAlertsJob.name);

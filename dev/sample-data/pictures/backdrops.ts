@@ -48,10 +48,16 @@ function drawPalm(x: number, scale: number): string {
 }
 
 function drawTree(x: number, y: number, fill: string): string {
-  const crown = repeatShape(9, (index) =>
-    getEllipsePath(x + 82 * Math.cos(index * 2.4), y + 46 * Math.sin(index * 2.4), 58, 48),
-  );
-  return strokePath(`M${x} ${HORIZON_Y}V${y}`, '#b3a595', 14) + fillPath(crown, fill);
+  const crown = repeatShape(14, (index) => {
+    const distance = 30 * Math.sqrt(14 - index);
+    const [offsetX, offsetY] = [
+      distance * Math.cos(index * 2.4),
+      distance * 0.6 * Math.sin(index * 2.4),
+    ];
+    const cluster = getEllipsePath(x + offsetX, y + offsetY, 46, 38);
+    return fillPath(cluster, fill) + fillPath(cluster, WHITE, 0.16 - offsetY / 420);
+  });
+  return strokePath(`M${x} ${HORIZON_Y}V${y}`, '#b3a595', 14) + crown;
 }
 
 const CLOUDS = drawGlow(260, 190, 300, 60) + drawGlow(900, 130, 340, 56);

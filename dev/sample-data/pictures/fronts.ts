@@ -69,7 +69,7 @@ export function drawCarFront({ height, hasArchCladding }: CarProfile): Drawing {
     fillPath(getEllipsePath(74, 37, 3.6), HEADLAMP),
     fillPath('M-1 23H86L80 17H-1Z', hasArchCladding ? METAL : PLASTIC),
     fillPath(headlamp, '#1a222c'),
-    strokePath('M47 77.500C60 79 72 82 83 84.500', WHITE, 1.6),
+    strokePath('M47 77.5C60 79 72 82 83 84.5', WHITE, 1.6),
     fillPath(getEllipsePath(64, 74.5, 3.4) + getEllipsePath(76, 76.5, 4.2), HEADLAMP),
     fillPath(getEllipsePath(0, 71, 6, 4.6), METAL),
     drawPlate(39),

@@ -21,6 +21,10 @@ function drawPanel(path: string): string {
   return fillPath(path, PAINT) + strokePath(path, BLACK, 0.3, 0.45);
 }
 
+function drawChromeTube(path: string, width: number): string {
+  return strokePath(path, '#6f7884', width) + strokePath(path, '#e3e8ee', width * 0.4);
+}
+
 export function drawMotorcycleSide(): Drawing {
   const frame = [
     strokePath('M33 38L88 40M33 24L88 33', '#4c525b', 1.2),
@@ -41,13 +45,13 @@ export function drawMotorcycleSide(): Drawing {
     fillPath(getEllipsePath(101, 35, 11), METAL),
     fillPath(getEllipsePath(101, 35, 7.5), '#6f7884'),
     fillPath(getEllipsePath(117, 32, 5), METAL),
-    strokePath('M129 54C140 46 136 18 120 16L84 16C76 16 70 20 64 24', '#aab2bc', 3.8),
+    drawChromeTube('M129 54C140 46 136 18 120 16L84 16C76 16 70 20 64 24', 3.8),
     fillPath('M70 17L30 33C27 37 28 43 32 46L72 28Z', PLASTIC),
     fillPath('M66 23L38 35L39 42L68 29Z M30 33C26 37 27 43 32 46L35 45C31 41 31 37 33 32Z', METAL),
     strokePath('M80 33L92 27', '#aab2bc', 2),
   ];
   const frontEnd = [
-    strokePath('M172 31L144 97', '#d5dbe2', 4),
+    drawChromeTube('M172 31L144 97', 4),
     strokePath('M172 31L161 57M150 83L144 97', '#23262c', 5.6),
     fillPath(getEllipsePath(172, 31, 2.4), METAL),
     drawPanel('M147 54C156 68 180 71 195 59C184 63 174 63 167 60L166 50L161 50L158 58Z'),
@@ -67,7 +71,7 @@ export function drawMotorcycleSide(): Drawing {
     drawPanel('M10 95L42 91L68 79L92 77L86 68L64 69L36 80L14 88Z'),
     fillPath('M10 95L8 92L14 87L22 89Z', TAIL_LAMP),
     fillPath('M20 94C22 98 30 98 48 95L56 90C64 85 78 84 92 88L94 77L68 78L42 89Z', PLASTIC),
-    strokePath('M24 96.5C32 97 42 95.500 48 94M58 88C68 84 78 84 88 86', WHITE, 0.6, 0.25),
+    strokePath('M24 96.5C32 97 42 95.5 48 94M58 88C68 84 78 84 88 86', WHITE, 0.6, 0.25),
     drawPanel('M88 86C96 98 108 104 122 102C132 101 140 96 144 90L134 74L104 70L92 76Z'),
     fillPath('M94 90C102 98 112 102 122 100C130 99 136 96 140 92C124 94 108 93 94 90Z', WHITE, 0.3),
     fillPath('M92 77L108 85L122 83L112 71L104 70Z', BLACK, 0.75),
@@ -95,7 +99,7 @@ export function drawScooterSide(): Drawing {
     fillPath('M16 68L2 52L0 42L4 42L10 53L28 63Z', PLASTIC),
   ];
   const frontEnd = [
-    strokePath('M164 27L148 66', '#c3cad3', 4.4),
+    drawChromeTube('M164 27L148 66', 4.4),
     fillPath(getEllipsePath(164, 27, 2.6), METAL),
     drawPanel('M139 42C146 60 172 63 187 48C178 52 170 52 164 49L163 36L157 36L151 46Z'),
     fillPath('M152 97C149 108 144 117 137 124L134 122L140 98Z', GLASS, 0.85),

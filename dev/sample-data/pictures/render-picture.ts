@@ -53,7 +53,7 @@ function drawPicture({ bodyStyle, colour, view }: PictureOptions): string {
         'url(#shadow)',
         0.35,
       ),
-      fillPath(getEllipsePath(width / 2, 4 / scale, width * 0.55, 20 / scale), 'url(#shadow)'),
+      fillPath(getEllipsePath(width / 2, 10 / scale, width * 0.57, 28 / scale), 'url(#shadow)'),
       svg,
     ],
   );
@@ -61,9 +61,17 @@ function drawPicture({ bodyStyle, colour, view }: PictureOptions): string {
     ${defineMaterials(colour)}${drawBackdrop(backdropIndex)}${vehicle}</svg>`;
 }
 
+/** Holds at most one picture per body style, colour and view: about 9 MB. */
+const picturesByKey = new Map<string, Promise<Buffer>>();
+
 /** Returns a 4:3 JPEG. The views of one body style and colour share a backdrop. */
 export function renderPicture(options: PictureOptions): Promise<Buffer> {
-  return sharp(Buffer.from(drawPicture(options)))
-    .jpeg({ quality: 92 })
-    .toBuffer();
+  const key = `${options.bodyStyle}:${options.colour}:${options.view}`;
+  const picture =
+    picturesByKey.get(key) ??
+    sharp(Buffer.from(drawPicture(options)))
+      .jpeg({ quality: 88 })
+      .toBuffer();
+  picturesByKey.set(key, picture);
+  return picture;
 }

@@ -60,7 +60,8 @@ export type RimStyle = keyof typeof RIMS;
 
 function placeWheel(x: number, radius: number, layers: string[]): string {
   return transformLayers(`translate(${x} ${radius}) scale(${radius / 100})`, [
-    fillPath(getEllipsePath(0, -99, 95, 8), 'url(#shadow)'),
+    fillPath(getEllipsePath(0, -97, 120, 12), 'url(#shadow)'),
+    fillPath(getEllipsePath(0, -98, 62, 5), 'url(#shadow)'),
     ...layers,
   ]);
 }
