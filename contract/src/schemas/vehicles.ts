@@ -106,11 +106,13 @@ export type OwnVehicle = z.infer<typeof ownVehicleSchema>;
 
 export const inventoryQuerySchema = cursorQuerySchema.extend({
   status: vehicleStatusSchema.optional(),
+  levelChangedOnly: z.stringbool().optional().describe('Only ads with a `previousPriceLevel`'),
 });
 export type InventoryQuery = z.infer<typeof inventoryQuerySchema>;
 
 export const inventoryPageSchema = createPageSchema(inventoryVehicleSchema).extend({
   statusCounts: z.record(vehicleStatusSchema, z.int()),
+  levelChangeCount: z.int().describe('Ads with a `previousPriceLevel`, whatever the filter'),
 });
 export type InventoryPage = z.infer<typeof inventoryPageSchema>;
 

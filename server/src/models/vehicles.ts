@@ -15,10 +15,12 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { AS_NUMBER, fuelEnum, vehicleTypeEnum, WITH_TIME_ZONE } from './columns';
+import { AS_CURSOR_TIME, AS_NUMBER, fuelEnum, vehicleTypeEnum, WITH_TIME_ZONE } from './columns';
 import { users } from './users';
 
 export const vehicleStatusEnum = pgEnum('vehicle_status', vehicleStatusSchema.enum);
+
+const IS_COMPLETE = sql`num_nulls(brand, model, model_year, km, city_id, asking_price_centavos, cover_storage_key, published_at) = 0 and asking_price_centavos > 0`;
 
 export const vehicles = pgTable(
   'vehicles',
@@ -52,8 +54,19 @@ export const vehicles = pgTable(
     sourceUrl: text(),
     /** Identifies an imported vehicle: its platform id, else its URL, else a fingerprint. */
     sourceKey: text(),
+    /** Opens the photos while the vehicle is not public. Only the owner receives it. */
+    photoAccessKey: uuid().notNull().defaultRandom(),
+    /** The first publication. Publishing again keeps it, and with it the rank in the newest sort. */
     publishedAt: timestamp(WITH_TIME_ZONE),
-    createdAt: timestamp(WITH_TIME_ZONE).notNull().defaultNow(),
+    /** Set by the operator's `remove-ad`; the vehicle is never public again. */
+    removedAt: timestamp(WITH_TIME_ZONE),
+    /** Whether anyone may read the ad and its photos. */
+    isPublic: boolean()
+      .notNull()
+      .generatedAlwaysAs(
+        sql`status in ('active', 'sold') and removed_at is null and ${IS_COMPLETE}`,
+      ),
+    createdAt: timestamp(AS_CURSOR_TIME).notNull().defaultNow(),
     updatedAt: timestamp(WITH_TIME_ZONE).notNull().defaultNow(),
   },
   (table) => [
@@ -61,10 +74,7 @@ export const vehicles = pgTable(
     uniqueIndex('vehicles_source_index')
       .on(table.ownerId, table.sourceKey)
       .where(sql`${table.sourceKey} is not null`),
-    check(
-      'vehicles_active_is_complete',
-      sql`status <> 'active' or (num_nulls(brand, model, model_year, km, city_id, asking_price_centavos, cover_storage_key, published_at) = 0 and asking_price_centavos > 0)`,
-    ),
+    check('vehicles_active_is_complete', sql`status <> 'active' or (${IS_COMPLETE})`),
     check(
       'vehicles_sold_has_sale',
       sql`status <> 'sold' or num_nulls(sold_at, sale_price_centavos) = 0`,
@@ -72,3 +82,6 @@ export const vehicles = pgTable(
   ],
 );
 export type VehicleRow = typeof vehicles.$inferSelect;
+
+/** Clients choose vehicle ids. A deleted id is never reused, so no ad inherits its links and favorites. */
+export const deletedVehicles = pgTable('deleted_vehicles', { id: uuid().primaryKey() });

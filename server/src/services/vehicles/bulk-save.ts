@@ -1,0 +1,68 @@
+import {
+  createVehicleRequestSchema,
+  vehicleFieldsSchema,
+  type BulkResult,
+  type CreateVehicleRequest,
+} from '@tabelou/contract';
+import type { Transaction } from '../../core/database';
+import { createSchemaError, createValidationError } from '../../core/errors';
+import type { UserRow } from '../../models/users';
+import { runWithUserLock } from '../accounts/users';
+import type { ServiceContext } from '../context';
+import { assertPaidPlan } from '../plans/paid-plan';
+import { toBulkResults } from './bulk-result';
+import { createDrafts } from './create-drafts';
+import { updateVehicles } from './update-vehicles';
+import { findOwnVehicles, indexById, isVehicle } from './vehicle-store';
+
+type BulkRow = { id: string } & Record<string, unknown>;
+
+async function createFromRows(
+  context: ServiceContext,
+  transaction: Transaction,
+  owner: UserRow,
+  rows: BulkRow[],
+): Promise<BulkResult[]> {
+  const refusals: BulkResult[] = [];
+  const draftsById = new Map<string, CreateVehicleRequest>();
+  for (const row of rows) {
+    const { data, error } = createVehicleRequestSchema.safeParse(row);
+    if (data) draftsById.set(row.id, data);
+    else refusals.push({ vehicleId: row.id, error: createSchemaError(error, 'row').toResponse() });
+  }
+  const results = await createDrafts(context, transaction, owner, [...draftsById.values()]);
+  return [...refusals, ...toBulkResults([...draftsById.keys()], results)];
+}
+
+/** A row with a new id creates a draft, and a row with an own id updates that vehicle's fields. */
+export function saveRows(
+  context: ServiceContext,
+  ownerId: string,
+  rows: BulkRow[],
+): Promise<BulkResult[]> {
+  return runWithUserLock(context, ownerId, async (transaction, owner) => {
+    assertPaidPlan(owner, context.getNow());
+    const rowsById = indexById(rows);
+    const duplicateIndex = rows.findIndex((row) => rowsById.get(row.id) !== row);
+    if (duplicateIndex >= 0)
+      throw createValidationError({ [`rows.${duplicateIndex}.id`]: 'invalid' });
+
+    const storedRows = await findOwnVehicles(transaction, ownerId, [...rowsById.keys()]);
+    const targets = indexById(storedRows.filter(isVehicle));
+    const updateResults = await updateVehicles(
+      context,
+      transaction,
+      owner,
+      [...targets.values()],
+      (vehicle) => {
+        const { data, error } = vehicleFieldsSchema.safeParse(rowsById.get(vehicle.id));
+        return data ?? createSchemaError(error, 'row');
+      },
+    );
+    const newRows = rows.filter((row) => !targets.has(row.id));
+    return [
+      ...toBulkResults([...targets.keys()], updateResults),
+      ...(await createFromRows(context, transaction, owner, newRows)),
+    ];
+  });
+}

@@ -1,0 +1,98 @@
+import { and, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { Executor, Transaction } from '../../core/database';
+import { ApiError, createNotFoundError } from '../../core/errors';
+import { deletedVehicles, vehicles, type VehicleRow } from '../../models/vehicles';
+import type { ServiceContext } from '../context';
+import { syncAdSearch } from '../search/sync-ad-search';
+
+/** One vehicle's outcome in a batch, where a refusal does not stop the others. */
+export type VehicleResult = VehicleRow | ApiError;
+
+const { id, ownerId, createdAt, isPublic, ...MUTABLE_COLUMNS } = getTableColumns(vehicles);
+const PROPOSED_VALUES = Object.fromEntries(
+  Object.keys(MUTABLE_COLUMNS).map((name) => [
+    name,
+    sql`excluded.${sql.identifier(toSnakeCase(name))}`,
+  ]),
+);
+
+export function isVehicle(result: VehicleResult): result is VehicleRow {
+  return !(result instanceof ApiError);
+}
+
+/** Returns the vehicle of a batch of one, or throws its refusal. */
+export function unwrapResult([result]: VehicleResult[]): VehicleRow {
+  if (result === undefined || !isVehicle(result)) throw result;
+  return result;
+}
+
+export function buildActiveAdCondition(userId: string): SQL | undefined {
+  return and(eq(vehicles.ownerId, userId), eq(vehicles.status, 'active'));
+}
+
+/** Answers in the order of `vehicleIds`. Another owner's vehicle is reported like a missing one. */
+export async function findOwnVehicles(
+  executor: Executor,
+  userId: string,
+  vehicleIds: string[],
+): Promise<VehicleResult[]> {
+  const rows = await executor
+    .select()
+    .from(vehicles)
+    .where(and(eq(vehicles.ownerId, userId), inArray(vehicles.id, vehicleIds)));
+  const rowsById = indexById(rows);
+  return vehicleIds.map(
+    (vehicleId) => rowsById.get(vehicleId) ?? createNotFoundError('vehicle', vehicleId),
+  );
+}
+
+export async function getOwnVehicle(
+  executor: Executor,
+  userId: string,
+  vehicleId: string,
+): Promise<VehicleRow> {
+  return unwrapResult(await findOwnVehicles(executor, userId, [vehicleId]));
+}
+
+export function indexById<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+/** Writes changed rows in one statement. The caller read them under their owner's lock. */
+export async function saveVehicles(
+  context: ServiceContext,
+  transaction: Transaction,
+  rows: VehicleRow[],
+): Promise<VehicleRow[]> {
+  if (rows.length === 0) return [];
+  const updatedAt = context.getNow();
+  const savedRows = await transaction
+    .insert(vehicles)
+    .values(rows.map((row) => ({ ...row, updatedAt })))
+    .onConflictDoUpdate({ target: vehicles.id, set: PROPOSED_VALUES })
+    .returning();
+  await syncAdSearch(context, transaction, [...indexById(rows).keys()]);
+  return savedRows;
+}
+
+/**
+ * Deletes the user's vehicles, or those of them in `vehicleIds`, and returns the deleted ids. The
+ * caller holds the user's lock and calls `purgeDetachedPhotos` after the commit.
+ */
+export async function deleteVehicleRows(
+  transaction: Transaction,
+  userId: string,
+  vehicleIds?: string[],
+): Promise<Set<string>> {
+  const isSelected = and(
+    eq(vehicles.ownerId, userId),
+    vehicleIds && inArray(vehicles.id, vehicleIds),
+  );
+  const deletedRows = await transaction
+    .insert(deletedVehicles)
+    .select(transaction.select({ id: vehicles.id }).from(vehicles).where(isSelected))
+    .returning();
+  await transaction.delete(vehicles).where(isSelected);
+  return new Set(deletedRows.map((row) => row.id));
+}
