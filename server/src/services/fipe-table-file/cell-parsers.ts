@@ -49,6 +49,8 @@ export function createNameParser(maxLength: number): CellParser<string> {
       const name = text
         .normalize()
         .replace(/[\s\u200b]+/g, ' ')
+        .replace(/[–—]/g, '-')
+        .replace(/[‘’]/g, "'")
         .trim();
       return name && name.length <= maxLength && !name.includes('?') ? name : undefined;
     },

@@ -1,10 +1,13 @@
+import { setImmediate } from 'node:timers/promises';
 import Papa from 'papaparse';
-import { FipeTableFileError, type FipeTable, type FipeTableRow } from './fipe-table';
+import { FipeTableFileError, type FipeTable } from './fipe-table';
+import { TableBuilder } from './table-builder';
 import { TABLE_FORMATS, type RowReader, type TableFormat } from './table-formats';
 import { InvalidLineError, TableHeader } from './table-header';
 
 const DELIMITERS = ['\t', ',', ';', '|'];
 const HEADER_SEARCH_LENGTH = 8192;
+const SLICE_ROW_COUNT = 1000;
 const MAX_FILE_BYTES = 64 * 1024 * 1024;
 // A replacement or control character, or UTF-8 that was read as Windows-1252 or Mac Roman.
 const GARBLED_TEXT_PATTERN =
@@ -27,13 +30,17 @@ function decodeText(bytes: Uint8Array): string {
   if (bytes.length > MAX_FILE_BYTES) {
     throw new FipeTableFileError(1, `the file is larger than ${MAX_FILE_BYTES} bytes.`);
   }
-  const text = new TextDecoder().decode(bytes).replace(/\r+\n?/g, '\n');
+  // Papa drops a byte order mark that starts a slice, which would shift every later offset.
+  const text = new TextDecoder()
+    .decode(bytes)
+    .replaceAll('\ufeff', '')
+    .replace(/\r+\n?/g, '\n');
   const garbledOffset = text.search(GARBLED_TEXT_PATTERN);
   if (garbledOffset >= 0) {
     throw createErrorAt(
       text,
       garbledOffset,
-      'the text is wrongly encoded. Open the original file as UTF-8 and save it as CSV UTF-8.',
+      'the text is wrongly encoded or has a control character. Open the original file as UTF-8 and save it as CSV UTF-8.',
     );
   }
   return text;
@@ -55,45 +62,73 @@ function findLayout(text: string): TableLayout {
   );
 }
 
-/** Collects rows and checks what holds across them: one month and unique keys. */
-class TableBuilder {
-  table: FipeTable | null = null;
-  private readonly rowsByCode = new Map<string, FipeTableRow[]>();
-
-  addRow(row: FipeTableRow, referenceMonth: string): void {
-    const { fipeCode, modelYear, fuel } = row;
-    this.table ??= { referenceMonth, rows: [] };
-    if (referenceMonth !== this.table.referenceMonth) {
-      throw new InvalidLineError(
-        `the month is ambiguous: ${referenceMonth} here and ${this.table.referenceMonth} above.`,
-      );
-    }
-    if (modelYear !== null && modelYear > Number.parseInt(referenceMonth) + 2) {
-      throw new InvalidLineError(`model year ${modelYear} cannot exist in ${referenceMonth}.`);
-    }
-    const codeRows = this.rowsByCode.get(fipeCode) ?? [];
-    if (codeRows.some((other) => other.modelYear === modelYear && other.fuel === fuel)) {
-      throw new InvalidLineError(
-        `duplicate row for ${fipeCode}, ${modelYear ?? '0 km'}, ${fuel}. Keep only one.`,
-      );
-    }
-    if (codeRows.push(row) === 1) this.rowsByCode.set(fipeCode, codeRows);
-    this.table.rows.push(row);
-  }
-}
-
 function isBlank(cell: string): boolean {
   return cell.trim() === '';
 }
 
-/** Without a final line break, a shortened price or name looks like a whole one. */
-function checkUnterminatedRow({ format, header }: TableLayout, cells: string[]): void {
-  const lastColumn = header.getBoundColumn(cells.length - 1);
-  if (lastColumn !== undefined && !format.monthColumns.includes(lastColumn)) {
+/**
+ * Without a final line break, a shortened price or name looks like a whole one. A shortened month
+ * is caught by its difference from the month of an earlier row.
+ */
+function checkUnterminatedRow(layout: TableLayout, cells: string[], hasEarlierRow: boolean): void {
+  const lastColumn = layout.header.getBoundColumn(cells.length - 1);
+  if (lastColumn && !(hasEarlierRow && layout.format.monthColumns.includes(lastColumn))) {
     throw new InvalidLineError(
       `the file ends in column "${lastColumn}" and may be cut off. If it is whole, end it with a line break.`,
     );
   }
+}
+
+function checkFields(layout: TableLayout, record: Papa.ParseStepResult<string[]>): void {
+  const { columnCount } = layout.header;
+  const { data: cells, errors } = record;
+  if (errors.length > 0) throw new InvalidLineError('a quoted field is malformed or cut off.');
+  if (cells.length > columnCount && !cells.slice(columnCount).every(isBlank)) {
+    throw new InvalidLineError(
+      `the row is ambiguous: it has ${cells.length} fields and the header has ${columnCount}. Quote fields that contain the delimiter.`,
+    );
+  }
+}
+
+/** Yields after every `SLICE_ROW_COUNT` rows. */
+function* parseSlices(bytes: Uint8Array): Generator<void, FipeTable> {
+  const text = decodeText(bytes);
+  const layout = findLayout(text);
+  const builder = new TableBuilder();
+  let reader: RowReader | undefined;
+  let rowIndex = 0;
+  let rowOffset = 0;
+  let sliceOffset = 0;
+
+  function readRecord(record: Papa.ParseStepResult<string[]>, parser: Papa.Parser): void {
+    const cells = record.data;
+    const nextRowOffset = sliceOffset + record.meta.cursor;
+    if (rowIndex === layout.headerRowIndex) {
+      reader = layout.format.createRowReader(layout.header);
+    } else if (reader && (record.errors.length > 0 || !cells.every(isBlank))) {
+      checkFields(layout, record);
+      if (text[nextRowOffset - 1] !== '\n')
+        checkUnterminatedRow(layout, cells, builder.table !== null);
+      builder.addRow(reader.readRow(cells), reader.readReferenceMonth(cells));
+    }
+    rowIndex += 1;
+    rowOffset = nextRowOffset;
+    if (rowIndex % SLICE_ROW_COUNT === 0) parser.abort();
+  }
+
+  try {
+    while (rowOffset < text.length) {
+      yield;
+      sliceOffset = rowOffset;
+      // Fast mode would split the whole rest of the text for each slice.
+      const options = { delimiter: layout.delimiter, newline: '\n', fastMode: false } as const;
+      Papa.parse<string[]>(text.slice(sliceOffset), { ...options, step: readRecord });
+    }
+  } catch (error) {
+    throw error instanceof InvalidLineError ? createErrorAt(text, rowOffset, error.message) : error;
+  }
+  if (!builder.table) throw createErrorAt(text, text.length, 'the table has no rows.');
+  return builder.table;
 }
 
 /**
@@ -101,38 +136,19 @@ function checkUnterminatedRow({ format, header }: TableLayout, cells: string[]):
  * Throws `FipeTableFileError` at the first invalid line.
  */
 export function parseFipeTable(bytes: Uint8Array): FipeTable {
-  const text = decodeText(bytes);
-  const layout = findLayout(text);
-  const { columnCount } = layout.header;
-  const builder = new TableBuilder();
-  let reader: RowReader | undefined;
-  let rowIndex = 0;
-  let rowOffset = 0;
-
-  function readRecord({ data: cells, errors, meta }: Papa.ParseStepResult<string[]>): void {
-    if (rowIndex === layout.headerRowIndex) {
-      reader = layout.format.createRowReader(layout.header);
-    } else if (reader && !cells.every(isBlank)) {
-      if (errors.length > 0) {
-        throw new InvalidLineError('a quoted field is malformed or cut off.');
-      }
-      if (cells.length > columnCount && !cells.slice(columnCount).every(isBlank)) {
-        throw new InvalidLineError(
-          `the row is ambiguous: it has ${cells.length} fields and the header has ${columnCount}. Quote fields that contain the delimiter.`,
-        );
-      }
-      if (meta.cursor >= text.length && !text.endsWith('\n')) checkUnterminatedRow(layout, cells);
-      builder.addRow(reader.readRow(cells), reader.readReferenceMonth(cells));
-    }
-    rowIndex += 1;
-    rowOffset = meta.cursor;
+  const slices = parseSlices(bytes);
+  for (;;) {
+    const { done, value } = slices.next();
+    if (done) return value;
   }
+}
 
-  try {
-    Papa.parse<string[]>(text, { delimiter: layout.delimiter, newline: '\n', step: readRecord });
-  } catch (error) {
-    throw error instanceof InvalidLineError ? createErrorAt(text, rowOffset, error.message) : error;
+/** `parseFipeTable` for a running server, which answers requests between slices of the file. */
+export async function parseFipeTableInSlices(bytes: Uint8Array): Promise<FipeTable> {
+  const slices = parseSlices(bytes);
+  for (;;) {
+    const { done, value } = slices.next();
+    if (done) return value;
+    await setImmediate();
   }
-  if (!builder.table) throw createErrorAt(text, text.length, 'the table has no rows.');
-  return builder.table;
 }

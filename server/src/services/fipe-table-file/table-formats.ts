@@ -24,7 +24,6 @@ export interface RowReader {
 export interface TableFormat {
   /** The column that identifies the format's header. */
   codeColumn: string;
-  /** Columns whose text stops being valid when its end is cut off. */
   monthColumns: string[];
   createRowReader(header: TableHeader): RowReader;
 }
