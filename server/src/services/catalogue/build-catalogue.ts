@@ -49,7 +49,9 @@ function buildBrandVersions(brand: string, rows: FipeVersionRow[]): CatalogueVer
 }
 
 export function buildCatalogue(rows: FipeVersionRow[]): Catalogue {
-  const versions = [...groupBy(rows, (row) => getBrandDisplayName(row.brandName))]
+  const brandNames = new Set(rows.map((row) => row.brandName));
+  const brands = new Map([...brandNames].map((name) => [name, getBrandDisplayName(name)]));
+  const versions = [...groupBy(rows, ({ brandName }) => brands.get(brandName) ?? brandName)]
     .sort(([left], [right]) => compareNames(left, right))
     .flatMap(([brand, brandRows]) => buildBrandVersions(brand, brandRows));
   return {

@@ -18,7 +18,7 @@ function rateAbbreviation({ text, isAbbreviated }: Word, fullText: string): numb
 }
 
 function rateSimilarity(left: Word, right: Word): number {
-  if (left.text < 'a' || right.text < 'a') return 0;
+  if (/\d/.test(left.text) || /\d/.test(right.text)) return 0;
   const [shorter, longer] = left.text.length <= right.text.length ? [left, right] : [right, left];
   const maxEditCount = shorter.text.length >= 8 ? 2 : shorter.text.length >= 5 ? 1 : 0;
   return (
@@ -27,43 +27,55 @@ function rateSimilarity(left: Word, right: Word): number {
   );
 }
 
+export interface WordPairing {
+  queryText: string;
+  /** Above 0 and at most 1. */
+  similarity: number;
+}
+
 /**
  * Pairs each version word with at most one unused query word: equal ones first, then those split
- * differently ("hrv", "hr v"), then similar ones. Returns each version word's similarity, 0 to 1.
+ * differently ("hrv", "hr v"), then abbreviated and misspelled ones.
  */
-export function alignWords(versionWords: Word[], queryWords: Word[]): number[] {
+export function alignWords(versionWords: Word[], queryWords: Word[]): (WordPairing | null)[] {
   const unusedWords: (Word | null)[] = [...queryWords];
 
-  function takeText(text: string): boolean {
-    const index = unusedWords.findIndex((word) => word?.text === text);
-    if (index >= 0) unusedWords[index] = null;
-    return index >= 0;
+  function takeText(queryText: string): WordPairing | null {
+    const index = unusedWords.findIndex((word) => word?.text === queryText);
+    if (index < 0) return null;
+    unusedWords[index] = null;
+    return { queryText, similarity: 1 };
   }
 
-  function takeSplitText(text: string): boolean {
-    const index = unusedWords.findIndex((word, wordIndex) => {
-      const nextWord = unusedWords[wordIndex + 1];
-      return word && nextWord && text.startsWith(word.text) && word.text + nextWord.text === text;
-    });
-    if (index >= 0) unusedWords.fill(null, index, index + 2);
-    return index >= 0;
+  function takeSplitText(queryText: string): WordPairing | null {
+    const index = unusedWords.findIndex(
+      (word, wordIndex) =>
+        word &&
+        queryText.startsWith(word.text) &&
+        queryText.slice(word.text.length) === unusedWords[wordIndex + 1]?.text,
+    );
+    if (index < 0) return null;
+    unusedWords.fill(null, index, index + 2);
+    return { queryText, similarity: 1 };
   }
 
-  function takeSimilarWord(versionWord: Word): number {
-    const ratings = unusedWords.map((word) => (word ? rateSimilarity(versionWord, word) : 0));
-    const bestRating = Math.max(0, ...ratings);
-    if (bestRating > 0) unusedWords[ratings.indexOf(bestRating)] = null;
-    return bestRating;
+  function takeSimilarWord(versionWord: Word): WordPairing | null {
+    const similarities = unusedWords.map((word) => (word ? rateSimilarity(versionWord, word) : 0));
+    const similarity = Math.max(0, ...similarities);
+    const index = similarities.indexOf(similarity);
+    const queryWord = unusedWords[index];
+    if (!queryWord || similarity === 0) return null;
+    unusedWords[index] = null;
+    return { queryText: queryWord.text, similarity };
   }
 
-  const similarities = versionWords.map(({ text }) => Number(takeText(text)));
+  const pairings = versionWords.map(({ text }) => takeText(text));
   for (const [index, { text }] of versionWords.entries()) {
-    if (similarities[index]) continue;
-    if (similarities[index + 1] === 0 && takeText(text + versionWords[index + 1]?.text)) {
-      similarities.fill(1, index, index + 2);
-    } else if (takeSplitText(text)) {
-      similarities[index] = 1;
-    }
+    if (pairings[index]) continue;
+    const nextWord = pairings[index + 1] ? undefined : versionWords[index + 1];
+    const joinedPairing = nextWord && takeText(text + nextWord.text);
+    if (joinedPairing) pairings.fill(joinedPairing, index, index + 2);
+    else pairings[index] = takeSplitText(text);
   }
-  return versionWords.map((word, index) => similarities[index] || takeSimilarWord(word));
+  return versionWords.map((word, index) => pairings[index] ?? takeSimilarWord(word));
 }

@@ -1,10 +1,12 @@
 import type { VehicleType } from '@tabelou/contract';
 import { distance } from 'fastest-levenshtein';
-import { toKey, type IndexedModel, type ModelIndex } from './model-index';
+import type { IndexedModel, ModelIndex } from './model-index';
 import type { Word } from './parse-terms';
 
 const MAX_RUN_LENGTH = 5;
 const MIN_MISSPELLED_LENGTH = 5;
+/** Bounds the work for a text that lists many models. */
+const MAX_MENTION_START_COUNT = 3;
 
 /** Consecutive words of a query; `end` is exclusive. */
 interface WordRun {
@@ -20,7 +22,7 @@ export interface ModelMention extends WordRun {
   isMisspelled: boolean;
 }
 
-/** Longest first at each start. */
+/** In the order of the text, the longest first at each start. */
 function listRuns(words: Word[]): WordRun[] {
   return words.flatMap((_, start) => {
     let key = '';
@@ -32,16 +34,21 @@ function listRuns(words: Word[]): WordRun[] {
 }
 
 function findMisspelledModels(index: ModelIndex, { key, start, end }: WordRun): IndexedModel[] {
-  if (end - start > 1 || key.length < MIN_MISSPELLED_LENGTH || /\d/.test(key)) return [];
+  const isKnown = index.modelsByKey.has(key) || index.brandsByKey.has(key);
+  if (isKnown || end - start > 1 || key.length < MIN_MISSPELLED_LENGTH || /\d/.test(key)) return [];
   const models: IndexedModel[] = [];
-  for (const [modelKey, keyModels] of index.modelsByKey) {
-    if (modelKey[0] !== key[0] || modelKey.length < MIN_MISSPELLED_LENGTH - 1) continue;
-    if (distance(modelKey, key) === 1) models.push(...keyModels);
-  }
+  index.modelsByKey.forEach((keyModels, modelKey) => {
+    if (modelKey[0] === key[0] && distance(modelKey, key) === 1) models.push(...keyModels);
+  });
   return models;
 }
 
-/** Finds the models that a query names; if it also names their brand, only those. */
+/** The "Rover" of "Land Rover" does not name a Range Rover. */
+function isInsideBrand({ start, end, brandRun }: ModelMention): boolean {
+  return brandRun !== undefined && start >= brandRun.start && end <= brandRun.end;
+}
+
+/** Finds the models that a query names, in its order; if it also names their brand, only those. */
 export function findMentions(
   index: ModelIndex,
   words: Word[],
@@ -60,23 +67,20 @@ export function findMentions(
           brandRun: brandRuns.find(({ key }) => index.brandsByKey.get(key) === model.brand),
           isMisspelled,
         }))
-        .filter(
-          ({ brandRun }) => !brandRun || run.start < brandRun.start || run.end > brandRun.end,
-        ),
+        .filter((mention) => !isInsideBrand(mention)),
     );
   }
 
-  const exactMentions = collectMentions(false);
-  const mentions = exactMentions.some((mention) => mention.brandRun && /\D/.test(mention.key))
-    ? exactMentions
-    : [...exactMentions, ...collectMentions(true)].filter(
-        ({ isMisspelled, key }) => !isMisspelled || !index.modelsByKey.has(key),
-      );
-  if (mentions.some((mention) => mention.brandRun)) {
-    return mentions.filter((mention) => mention.brandRun);
+  let mentions = collectMentions(false);
+  if (!mentions.some(({ brandRun, key }) => brandRun && !/^\d{4}$/.test(key))) {
+    mentions = [...mentions, ...collectMentions(true)].sort(
+      (left, right) => left.start - right.start,
+    );
   }
-  // "Volkswagen Tayron Classic" is an unknown Volkswagen, not a Chevrolet Classic.
-  return mentions.filter(({ start, model }) =>
-    brandRuns.every(({ end, key }) => end > start || toKey(model.name).includes(key)),
-  );
+  mentions = mentions.some(({ brandRun }) => brandRun)
+    ? mentions.filter(({ brandRun }) => brandRun)
+    : // "Volkswagen Tayron Classic" is an unknown Volkswagen, not a Chevrolet Classic.
+      mentions.filter(({ start }) => brandRuns.every(({ end }) => end > start));
+  const starts = [...new Set(mentions.map(({ start }) => start))].slice(0, MAX_MENTION_START_COUNT);
+  return mentions.filter(({ start }) => starts.includes(start));
 }

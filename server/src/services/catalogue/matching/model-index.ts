@@ -1,8 +1,9 @@
 import type { CatalogueVersion, VehicleType } from '@tabelou/contract';
 import { BRAND_ALIASES } from '../brands';
 import type { Catalogue } from '../build-catalogue';
+import { expandTemplate } from '../expand-template';
 import { groupBy } from '../group-by';
-import { splitWords } from './parse-terms';
+import { parseTerms } from './parse-terms';
 import { GENERIC_MODEL_WORDS } from './vocabulary';
 
 export interface IndexedModel {
@@ -18,48 +19,67 @@ export interface ModelIndex {
   modelsByKey: Map<string, IndexedModel[]>;
 }
 
-/** What sellers write in place of the model: "Titan 160", "VW 24.280", "MB 2544". */
-const ALIAS_PATTERNS: Partial<Record<VehicleType, RegExp>> = {
-  motorcycle: /\b(?:titan|fan|start|iron|fat b\w+|forty.eight|breakout|deluxe|fireblade|jet)\b/gi,
-  truck: /\b\d{1,2}[-.]\d{3}\b|(?<=^[a-z]+ )\d{3,4}(?:-?e\d\d)?|\bhi-way\b/gi,
+/** What sellers write in place of the model, found in FIPE's version names. */
+const ALIAS_RULES: Record<VehicleType, [pattern: RegExp, alias: string][]> = {
+  car: [
+    [/^(?:Classe )?([ABCEGRS])[- ]\d{3} /g, 'Classe $1'],
+    [/^(\d{3})[a-z]/gi, '$1'],
+  ],
+  motorcycle: [
+    [/^[A-Z] (\d+) ([A-Z]{2,3})\b/g, '$2 $1'],
+    [/\b(?:titan|fan|start|iron|fat b\w+|forty.eight|breakout|deluxe|fireblade|jet)\b/gi, '$0'],
+  ],
+  truck: [
+    [/\b\d{1,2}[-.]\d{3}\b|\bhi-way\b/gi, '$0'],
+    [/^[a-z]+[- ](\d{4}|\d{3}-?e\d\d)/gi, '$1'],
+  ],
 };
 
 const indexesByCatalogue = new WeakMap<Catalogue, ModelIndex>();
 
-export function toKey(name: string): string {
-  return splitWords(name).join('');
+function toKey(name: string): string {
+  return parseTerms(name).words.reduce((key, word) => key + word.text, '');
 }
 
 /** Each run of the name's words that identifies it: "Range Rover", "Evoque", but not "Sport". */
-function listModelKeys({ type, name, versions }: IndexedModel): Set<string> {
-  const keys = new Set([toKey(name)]);
-  const words = name.split(type === 'truck' ? /[ -](?=\d{4})| / : ' ').map(toKey);
-  for (let start = 0; start < words.length; start++) {
-    for (let end = start + 1; end <= words.length; end++) {
-      const key = words.slice(start, end).join('');
-      const isDistinctive = /^\d+$/.test(key)
-        ? type === 'truck' && key.length >= 3
-        : key.length >= (start === 0 || /\d/.test(key) ? 2 : 3);
-      if (isDistinctive && !GENERIC_MODEL_WORDS.has(key)) keys.add(key);
+function listNameKeys(name: string): string[] {
+  const words = name.split(' ').map(toKey);
+  return words.flatMap((_, start) =>
+    words
+      .slice(start)
+      .map((_, index) => words.slice(start, start + index + 1).join(''))
+      .filter((key) => {
+        if (key === words.join('')) return true;
+        const minLength = start === 0 || /\d/.test(key) ? 2 : 3;
+        return key.length >= minLength && /\D/.test(key) && !GENERIC_MODEL_WORDS.has(key);
+      }),
+  );
+}
+
+/** Includes the first word of FIPE's names, which may be "Sprin." or the "S10" of "S10 Blazer". */
+function listAliasKeys({ type, versions }: IndexedModel): string[] {
+  const aliases = new Set<string>();
+  for (const { version } of versions) {
+    aliases.add(version.replace(/[ /].*|\.\D.*/, ''));
+    for (const [pattern, alias] of ALIAS_RULES[type]) {
+      for (const match of version.matchAll(pattern)) aliases.add(expandTemplate(alias, match));
     }
   }
-  for (const { version } of versions) {
-    const aliases = version.match(ALIAS_PATTERNS[type] ?? /^[a-z]{3,}(?=\.)/i) ?? [];
-    for (const alias of aliases) keys.add(toKey(alias));
-  }
-  return keys;
+  return [...aliases].map(toKey).filter((key) => key.length > 1 && !GENERIC_MODEL_WORDS.has(key));
 }
 
 function buildModelIndex(catalogue: Catalogue): ModelIndex {
   const brandsByKey = new Map([...BRAND_ALIASES].map(([alias, brand]) => [toKey(alias), brand]));
+  for (const brand of new Set(catalogue.versions.map((version) => version.brand))) {
+    brandsByKey.set(toKey(brand), brand);
+  }
   const modelsByKey = new Map<string, IndexedModel[]>();
   const groups = groupBy(catalogue.versions, (item) => `${item.type}|${item.brand}|${item.model}`);
   for (const versions of groups.values()) {
     if (!versions[0]) continue;
     const { type, brand, model: name } = versions[0];
     const model = { type, brand, name, versions };
-    brandsByKey.set(toKey(brand), brand);
-    for (const key of listModelKeys(model)) {
+    for (const key of new Set([...listNameKeys(name), ...listAliasKeys(model)])) {
       modelsByKey.set(key, [...(modelsByKey.get(key) ?? []), model]);
     }
   }

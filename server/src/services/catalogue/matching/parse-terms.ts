@@ -11,25 +11,27 @@ export interface Word {
 }
 
 export interface Terms {
+  normalizedText: string;
   words: Word[];
   attributes: Partial<Record<AttributeName, string[]>>;
 }
 
-/** Splits between letters and digits too, so that `CG160`, `CG-160` and `CG 160` are equal. */
-export function splitWords(text: string): string[] {
-  return normalizeText(text).match(/[a-z]+|\d+/g) ?? [];
-}
-
-/** Separates a vehicle's description into technical attributes and the remaining words. */
+/**
+ * Separates a vehicle's description into technical attributes and the remaining words. Words also
+ * end between a letter and a digit, so that `CG160`, `CG-160` and `CG 160` are equal.
+ */
 export function parseTerms(description: string): Terms {
   const attributes: Terms['attributes'] = {};
-  let text = normalizeText(description).replace(MEASUREMENT_PATTERN, ' ');
+  const normalizedText = normalizeText(description);
+  let text = normalizedText.replace(MEASUREMENT_PATTERN, ' ');
   for (const [name, pattern, template, isTextKept] of ATTRIBUTE_RULES) {
     text = text.replace(pattern, (...match: string[]) => {
       (attributes[name] ??= []).push(expandTemplate(template, match));
       return isTextKept ? ` ${match[0]} ` : ' ';
     });
   }
+  // "Flex Hybrid" must not agree with the flex version.
+  if (attributes.fuel?.includes('hybrid')) attributes.fuel = ['hybrid'];
   for (const [pattern, replacement] of SYNONYMS) text = text.replace(pattern, ` ${replacement} `);
 
   const words = text.split('/').flatMap((alternative, alternativeIndex) =>
@@ -39,5 +41,5 @@ export function parseTerms(description: string): Terms {
       alternativeIndex,
     })),
   );
-  return { words, attributes };
+  return { normalizedText, words, attributes };
 }
