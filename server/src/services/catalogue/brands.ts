@@ -1,12 +1,9 @@
 import { normalizeText } from '@tabelou/contract';
 
 /** Brands whose display name is not FIPE's name in title case. */
-const BRAND_SPELLINGS = [
-  ...['AM General', 'BMW', 'BRM', 'BRP', 'BYD', 'byCristo', 'CAB Motors', 'CBT', 'CFMoto'],
-  ...['Citroën', 'D2D Motors', 'DAF', 'DFSK', 'Effa-JMC', 'FYM', 'GAC', 'GMC', 'GWM', 'JAC'],
-  ...['JPX', 'KTM', 'MAN', 'McLaren', 'MG', 'MINI', 'MRX', 'MV Agusta', 'MVK', 'NIU', 'RAM'],
-  ...['SBM', 'SsangYong', 'SWM', 'TAC'],
-];
+const BRAND_SPELLINGS = `AM General, BMW, BRM, BRP, BYD, byCristo, CAB Motors, CBT, CFMoto, Citroën,
+  D2D Motors, DAF, DFSK, Effa-JMC, FYM, GAC, GMC, GWM, JAC, JPX, KTM, MAN, McLaren, MG, MINI, MRX,
+  MV Agusta, MVK, NIU, RAM, SBM, SsangYong, SWM, TAC`.split(/,\s+/);
 
 const DISPLAY_NAMES_BY_FIPE_NAME = new Map([
   ...BRAND_SPELLINGS.map((brand) => [normalizeText(brand), brand] as const),

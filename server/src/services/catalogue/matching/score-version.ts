@@ -45,7 +45,7 @@ interface VersionTerms extends Terms {
   words: (Word & { weights: Weights })[];
 }
 
-export interface VersionScore {
+interface VersionScore {
   score: number;
   /** Whether the query repeats the version's trim, engine size or another word beside its model. */
   hasEqualDetail: boolean;
