@@ -1,13 +1,15 @@
-import os from 'node:os';
 import { connectDatabase } from '@tabelou/server/core/database';
+import { DATABASE_URL_HINT } from '@tabelou/server/core/database-connection';
+import { CommandError } from '@tabelou/server/core/errors';
 import pg from 'pg';
 import { pino } from 'pino';
 
 /** The dev database's address. Tests and benchmarks create their own databases on its server. */
-export function getDevDatabaseUrl(): string {
-  const url = new URL(process.env.DATABASE_URL || 'postgres://localhost/tabelou_dev');
-  // psql's default role. The driver's own default is $USER, which a CI shell may not set.
-  url.username ||= process.env.PGUSER ?? os.userInfo().username;
+export function getDevDatabaseUrl(env: NodeJS.ProcessEnv = process.env): string {
+  const url = URL.parse(env.DATABASE_URL || 'postgres://localhost/tabelou_dev');
+  if (!url?.protocol.startsWith('postgres')) {
+    throw new CommandError(`DATABASE_URL is invalid: ${DATABASE_URL_HINT}.`);
+  }
   return url.href;
 }
 

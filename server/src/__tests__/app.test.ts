@@ -1,19 +1,14 @@
 import { MAX_BULK_ROW_COUNT, MAX_DESCRIPTION_LENGTH } from '@tabelou/contract';
-import { devIdTokenVerifier } from '@tabelou/dev/stand-ins/id-token-verifier';
 import { signInUser } from '@tabelou/dev/testing/api-client';
 import { createRecordingLogger } from '@tabelou/dev/testing/recording-logger';
-import { createTemporaryDirectory } from '@tabelou/dev/testing/temporary-directory';
-import { createTestApp } from '@tabelou/dev/testing/test-app';
+import { createSellingApp, publishAd } from '@tabelou/dev/testing/selling-app';
 import { sql } from 'drizzle-orm';
-import sharp from 'sharp';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
-import { createPhotoStorage } from '../adapters/photos/photo-storage';
 import { createApp } from '../app';
 
 const HSTS = { 'strict-transport-security': 'max-age=63072000; includeSubDomains' };
 const { logger, readLog } = createRecordingLogger();
-const photoStorage = createPhotoStorage({ directory: createTemporaryDirectory() });
-const testApp = await createTestApp({ logger, photoStorage, idTokenVerifier: devIdTokenVerifier });
+const testApp = await createSellingApp({ logger });
 const { app, context } = testApp;
 afterAll(testApp.close);
 
@@ -61,12 +56,7 @@ describe('security headers', () => {
   });
 
   it('accompany a photo, which sets its own caching', async () => {
-    const seller = await signInUser(testApp);
-    const { id } = (await seller.post('/vehicles', vehicle)).json();
-    const image = sharp({ create: { width: 640, height: 480, channels: 3, background: 'red' } });
-    const form = new FormData();
-    form.set('photo', new Blob([await image.jpeg().toBuffer()]));
-    const { url } = (await seller.post(`/vehicles/${id}/photos`, form)).json();
+    const [{ url }] = (await publishAd(await signInUser(testApp))).photos;
     expect(url).toMatch(/^https:/);
     expect((await app.inject(url)).headers).toMatchObject({
       ...HSTS,

@@ -6,7 +6,7 @@ import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import tls from 'node:tls';
 import { randomUUID } from 'node:crypto';
-import { sendHttpsRequest } from '@tabelou/dev/testing/https-request';
+import { sendApiRequest } from '@tabelou/dev/testing/https-request';
 import { createRecordingLogger } from '@tabelou/dev/testing/recording-logger';
 import { createTemporaryDirectory } from '@tabelou/dev/testing/temporary-directory';
 import { createTestContext } from '@tabelou/dev/testing/test-context';
@@ -161,7 +161,7 @@ it('loses no request and keeps its TLS policy when the certificate is renewed un
   const load = agents.map(async (agent) => {
     while (isLoading) {
       outcomes.push(
-        await sendHttpsRequest(`${url}/health/ready`, { ca, agent }).then(
+        await sendApiRequest(`${url}/health/ready`, { ca, agent }).then(
           ({ status }) => status,
           String,
         ),

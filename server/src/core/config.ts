@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { z } from 'zod';
-import type { DatabaseConfig } from './database-connection';
+import { DATABASE_URL_HINT, type DatabaseConfig } from './database-connection';
 import { CommandError } from './errors';
 
 export interface HttpConfig {
@@ -59,7 +59,6 @@ export function readLogLevel(env: NodeJS.ProcessEnv, defaultLevel: string): stri
   return parseSettings(z.object({ LOG_LEVEL }), env).LOG_LEVEL;
 }
 
-const DATABASE_URL_HINT = 'set it to postgres://USER:PASSWORD@HOST/DATABASE';
 const databaseSettingsSchema = z.object({
   DATABASE_URL: z.string(DATABASE_URL_HINT).regex(/^postgres(ql)?:\/\//),
   DATABASE_CA_FILE: z.string().optional(),

@@ -1,4 +1,5 @@
 import { isIPv4 } from 'node:net';
+import os from 'node:os';
 import type pg from 'pg';
 import { parseIntoClientConfig } from 'pg-connection-string';
 import { CommandError } from './errors';
@@ -12,6 +13,8 @@ export interface DatabaseConfig {
   poolSize?: number;
 }
 
+export const DATABASE_URL_HINT =
+  'set it to postgres://USER:PASSWORD@HOST/DATABASE, with the password percent-encoded';
 const SSL_MODES_WITHOUT_REQUIRED_TLS = ['disable', 'allow', 'prefer'];
 
 function isLocalHost(host: string): boolean {
@@ -35,7 +38,7 @@ function parseDatabaseUrl(url: string): { options: pg.ClientConfig; sslMode: str
     return { options: parseIntoClientConfig(`${address}?${parameters}`), sslMode };
   } catch (error) {
     throw new CommandError(
-      `DATABASE_URL is invalid (${(error as Error).message}). Use postgres://USER:PASSWORD@HOST/DATABASE, with the password percent-encoded.`,
+      `DATABASE_URL is invalid (${(error as Error).message}): ${DATABASE_URL_HINT}.`,
     );
   }
 }
@@ -44,18 +47,18 @@ function parseDatabaseUrl(url: string): { options: pg.ClientConfig; sslMode: str
  * A remote database always gets `verify-full`. A local one gets it when a CA or TLS is requested,
  * and otherwise no TLS. No URL parameter or environment variable yields unverified TLS.
  */
-export function buildConnectionOptions(
-  { url, caFile }: DatabaseConfig,
-  env: NodeJS.ProcessEnv = process.env,
-): pg.ClientConfig {
+export function buildConnectionOptions({ url, caFile }: DatabaseConfig): pg.ClientConfig {
+  const { env } = process;
   const { options, sslMode } = parseDatabaseUrl(url);
   const host = options.host || env.PGHOST || 'localhost';
+  // psql's default role. The driver's own default is $USER, which a service may not have.
+  const user = options.user || env.PGUSER || os.userInfo().username;
   const isTlsRequested =
     Boolean(caFile || options.ssl) ||
     !SSL_MODES_WITHOUT_REQUIRED_TLS.includes(sslMode || env.PGSSLMODE || 'disable');
-  if (isLocalHost(host) && !isTlsRequested) return { ...options, host, ssl: false };
+  if (isLocalHost(host) && !isTlsRequested) return { ...options, host, user, ssl: false };
 
   const { ca, cert, key } = typeof options.ssl === 'object' ? options.ssl : {};
   const [trustedCa] = caFile ? readCertificateFile('DATABASE_CA_FILE', caFile) : [ca];
-  return { ...options, host, ssl: { ...TLS_CLIENT_POLICY, ca: trustedCa, cert, key } };
+  return { ...options, host, user, ssl: { ...TLS_CLIENT_POLICY, ca: trustedCa, cert, key } };
 }
