@@ -80,7 +80,12 @@ function isIncomplete({ modelYear, km, askingPriceCentavos, photoUrls }: ListedV
   return [modelYear, km, askingPriceCentavos].includes(null) || photoUrls.length < 2;
 }
 
-/** Keeps `vehicle` as it is when its page fails or shows anything but that one vehicle. */
+/** Returns the vehicles that `page` is about, as opposed to those that it links to. */
+function listOwnVehicles(page: LoadedPage): ListedVehicle[] {
+  return page.vehicles.filter(({ url }) => !url || getUrlKey(url) === getUrlKey(page.url));
+}
+
+/** Keeps `vehicle` as it is when its page fails or is about another vehicle. */
 async function addDetails(
   vehicle: ListedVehicle,
   siteUrl: string,
@@ -88,35 +93,28 @@ async function addDetails(
 ): Promise<ListedVehicle> {
   if (!vehicle.url || !isOnSite(vehicle.url, siteUrl) || !isIncomplete(vehicle)) return vehicle;
   const page = await loadPage(vehicle.url).catch(catchImportError);
-  const [details, ...otherVehicles] = page instanceof ImportError ? [] : page.vehicles;
-  const isSameVehicle =
-    details && otherVehicles.length === 0 && !hasConflictingFields(vehicle, details);
-  return isSameVehicle ? fillMissingFields(vehicle, { ...details, platformId: null }) : vehicle;
+  if (page instanceof ImportError) return vehicle;
+  const [details, ...others] = page.vehicles.length === 1 ? page.vehicles : listOwnVehicles(page);
+  if (!details || others.length > 0) return vehicle;
+  // The source key must not depend on whether the detail page could be read.
+  const source = { ...details, platformId: null };
+  return hasConflictingFields(vehicle, source) ? vehicle : fillMissingFields(vehicle, source);
 }
 
 /** Reads the stock that `url` leads to. Only a failure of the first page rejects. */
 export async function crawlSite(url: string, options: CrawlOptions): Promise<SiteStock> {
   const firstPage = await options.loadPage(url);
   const siteUrl = firstPage.url;
-  const [firstVehicle, ...otherVehicles] = firstPage.vehicles;
-  const isDetailPage =
-    firstVehicle &&
-    otherVehicles.length === 0 &&
-    !isHomePage(siteUrl) &&
-    getUrlKey(firstVehicle.url ?? siteUrl) === getUrlKey(siteUrl);
-  if (isDetailPage) {
-    return {
-      siteUrl,
-      vehicles: [{ ...firstVehicle, url: siteUrl }],
-      isPartial: false,
-      listPageError: null,
-    };
+  const isDetailPage = firstPage.vehicles.length === 1 && listOwnVehicles(firstPage).length === 1;
+  if (isDetailPage && !isHomePage(siteUrl) && !firstPage.isFeed) {
+    const vehicles = firstPage.vehicles.map((vehicle) => ({ ...vehicle, url: siteUrl }));
+    return { siteUrl, vehicles, isPartial: false, listPageError: null };
   }
 
   const stock = await readListPages(firstPage, options);
   const limitConcurrency = pLimit(MAX_CONCURRENT_REQUEST_COUNT);
   const vehicles = await Promise.all(
     stock.vehicles.map((vehicle) => limitConcurrency(addDetails, vehicle, siteUrl, options)),
-  );
+  ).finally(limitConcurrency.clearQueue);
   return { ...stock, vehicles };
 }

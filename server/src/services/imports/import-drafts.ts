@@ -1,4 +1,9 @@
-import { toReais, type ImportDraftsRequest, type ImportDraftsResponse } from '@tabelou/contract';
+import {
+  normalizeText,
+  toReais,
+  type ImportDraftsRequest,
+  type ImportDraftsResponse,
+} from '@tabelou/contract';
 import { eq } from 'drizzle-orm';
 import { createValidationError } from '../../core/errors';
 import { importJobs, importPhotos, type StoredImportItem } from '../../models/imports';
@@ -26,10 +31,15 @@ function selectItems(
     const confirmedVersion = catalogue.versionsByCode.get(fipeCode);
     if (!confirmedVersion) throw createValidationError({ [`items.${index}.fipeCode`]: 'invalid' });
     const { type, brand, model, version, fuels } = confirmedVersion;
-    const fuel = fuels.length === 1 ? (fuels[0] ?? null) : item.fuel;
+    const fuel = item.fuel ?? (fuels.length === 1 ? fuels[0] : null) ?? null;
     selectedItems.set(id, { ...item, fipeCode, type, brand, model, version, fuel });
   }
   return [...selectedItems.values()];
+}
+
+function removeBrand(title: string, brand: string | null): string {
+  const hasBrand = brand !== null && normalizeText(title).startsWith(`${normalizeText(brand)} `);
+  return hasBrand ? title.slice(brand.length).trim() : title;
 }
 
 /** Creates the drafts and queues their photos. The user's lock makes concurrent requests add each once. */
@@ -48,7 +58,7 @@ export function createImportDrafts(
         ...fields,
         // A draft needs a type, and without a version its title is all that names the vehicle.
         type: fields.type ?? 'car',
-        version: fields.version ?? title,
+        version: fields.version ?? removeBrand(title, fields.brand),
         askingPrice: toReais(askingPriceCentavos),
       }),
     );

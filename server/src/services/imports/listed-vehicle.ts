@@ -39,7 +39,7 @@ export const EMPTY_VEHICLE: ListedVehicle = {
 };
 
 export function hasConflictingFields(first: ListedVehicle, second: ListedVehicle): boolean {
-  return (['modelYear', 'askingPriceCentavos'] as const).some(
+  return (['platformId', 'modelYear', 'askingPriceCentavos'] as const).some(
     (name) => first[name] !== null && second[name] !== null && first[name] !== second[name],
   );
 }

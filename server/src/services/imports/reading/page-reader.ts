@@ -22,12 +22,14 @@ function forkReaderProcess(): ChildProcess {
     execArgv.push('--import', pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href);
   }
   const entryPoint = `./reader-process${extension}`;
-  return fork(new URL(entryPoint, import.meta.url), {
+  const child = fork(new URL(entryPoint, import.meta.url), {
     execArgv,
     env: {},
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
   });
+  // A failed start must not end the server; the next request starts another process or rejects.
+  return child.on('error', () => {});
 }
 
 /**
@@ -38,8 +40,10 @@ export function createPageReader(): PageReader {
   const runExclusively = pLimit(1);
   // Started at once, so that it loads while the first page is fetched.
   let child = forkReaderProcess();
+  let isClosed = false;
 
   async function sendRequest(request: ReadRequest, timeoutMs: number): Promise<ReadResponse> {
+    if (isClosed) throw new Error('The page reader is closed.');
     if (child.killed || !child.connected) child = forkReaderProcess();
     const activeChild = child;
     const controller = new AbortController();
@@ -72,7 +76,7 @@ export function createPageReader(): PageReader {
       return response.content;
     },
     close() {
-      runExclusively.clearQueue();
+      isClosed = true;
       child.kill('SIGKILL');
     },
   };

@@ -1,4 +1,5 @@
 import { MAX_PRICE_REAIS, parseTypedNumber, toCentavos } from '@tabelou/contract';
+import { isFinalPrice, isOtherAmount } from './price-labels';
 import { findInnermostBlock, listAncestry, type TextBlock, type TextTree } from './text-blocks';
 import { getUniqueValue } from './text-fields';
 
@@ -12,23 +13,15 @@ export interface PriceMention {
 
 /** A lower amount is a fee, an accessory or a placeholder such as R$ 1,00. */
 const MIN_PRICE_REAIS = 2000;
-const MAX_INSTALMENT_CENTAVOS = 1_500_000;
 const LABEL_LENGTH = 60;
 
-const AMOUNT_PATTERN =
-  /R\$:?\s*(\d(?:[\d.,]*\d)?(?: \d{3}\b(?:,\d\d)?(?!\.| ?(?:km|c[cv])))?(?:\smil(?:h[ãõ]\w+)?\b)?)|(?<=^|\t)(?:(\d{1,3}(?:\.\d{3})+,\d\d)|(?:R\$\s|(?:preço|valor):?\s)?(?:consulte(?:-nos)?|sob consulta|a combinar))(?=$|\t)/gim;
-const OTHER_AMOUNT_LABEL = String.raw`(?:(?:valor|preço|tabela|média|na|d[ae]) )*(?:fipe|entrada|sinal|parcelas?|prestaç(?:ão|ões)|mensais|desconto|bônus|economi(?:a|ze)|ipva|mercado)`;
-const LABEL_SUFFIX = String.raw`(?:[\s:(*–-]|\b(?:de|a partir|até|apenas|mínima|sugerida|fixas|mensais|hoje)(?![a-z]))*$`;
-/** The label shares a line with the amount, or has the line above to itself. */
-const PRECEDING_LABEL_PATTERN = new RegExp(
-  String.raw`(?:\b${OTHER_AMOUNT_LABEL}(?![^]*[\n\t])|(?:^|[\n\t])\P{L}*${OTHER_AMOUNT_LABEL}|\d ?(?:x|vezes)\s(?:fixas )?de|(?:^|[\n\t(])(?:de|era|antes|até))${LABEL_SUFFIX}`,
-  'iu',
-);
-/** "Abaixo da FIPE" and "sem entrada" describe the asking price that follows them. */
-const SALES_CLAIM_PATTERN = /(abaixo da (tabela )?fipe|sem entrada)[\s!–-]*$/i;
-const FOLLOWING_LABEL_PATTERN = new RegExp(
-  String.raw`^(?:\s?(?:/\s?m[eê]s|(?:por|ao) m[eê]s|mensa(?:l|is)|de (?:entrada|desconto|bônus))| abaixo| \(fipe\)|\s${OTHER_AMOUNT_LABEL}$)`,
-  'i',
+const CURRENCY_AMOUNT = String.raw`R\$:?\s*(\d(?:[\d.,]*\d)?(?:(?<=\$\s?\d{1,3}) \d{3}\b(?:,\d\d)?)?(?:\smil(?:h[ãõ]\w+)?\b)?)`;
+const BARE_AMOUNT = String.raw`(\d{1,3}(?:\.\d{3})+,\d\d)`;
+const PLACEHOLDER = String.raw`(?:R\$\s|(?:preço|valor):?\s)?(?:consulte(?:-nos)?|sob consulta|a combinar)`;
+/** Without the currency symbol, an amount or placeholder must be all the text of its element. */
+const AMOUNT_PATTERN = new RegExp(
+  String.raw`${CURRENCY_AMOUNT}|(?<=^|\t)(?:${BARE_AMOUNT}|${PLACEHOLDER})(?=$|\t)`,
+  'gim',
 );
 
 export function parsePrice(text: string): number | null {
@@ -51,7 +44,7 @@ function getSurroundingText(
   return ['', ''];
 }
 
-/** Finds the amounts that can be an asking price: no instalment, deposit, former or FIPE value. */
+/** Finds the amounts that can be an asking price. */
 export function findPriceMentions(tree: TextTree): PriceMention[] {
   return [...tree.pageText.matchAll(AMOUNT_PATTERN)].flatMap((match) => {
     const digits = match[1] ?? match[2];
@@ -61,18 +54,8 @@ export function findPriceMentions(tree: TextTree): PriceMention[] {
     const [start, end] = [match.index, match.index + match[0].length];
     const block = findInnermostBlock(tree.root, start, end);
     const [before, after] = getSurroundingText(tree, block, start, end);
-    // "Em até 60x" also precedes full prices, so only the amount tells the two apart.
-    const isInstalment =
-      /\d\d ?x:?\s*$/i.test(before) && Number(centavos) < MAX_INSTALMENT_CENTAVOS;
-    const hasOtherLabel =
-      (PRECEDING_LABEL_PATTERN.test(before) && !SALES_CLAIM_PATTERN.test(before)) ||
-      FOLLOWING_LABEL_PATTERN.test(after);
-    if (isInstalment || hasOtherLabel) return [];
-
-    const isLabelledFinal =
-      /(\bpor|[àa] vista)( apenas| só)?:?\s*$/i.test(before) ||
-      /^\s[àa] vista(?!:|\sR\$)/i.test(after);
-    return [{ block, start, centavos, isLabelledFinal }];
+    if (centavos !== null && isOtherAmount(before, centavos, after)) return [];
+    return [{ block, start, centavos, isLabelledFinal: isFinalPrice(before, after) }];
   });
 }
 

@@ -1,19 +1,21 @@
 import type { Element } from 'domhandler';
 import { EMPTY_VEHICLE, fillMissingFields, type ListedVehicle } from '../listed-vehicle';
-import { findCards, type Card } from './find-cards';
+import { findCards, getSignature, type Card } from './find-cards';
 import { resolveSiteLink } from './links';
 import type { PageContext } from './page-context';
 import { findPhotoUrls, IMAGE_FILE_PATTERN } from './photos';
 import { findPriceMentions, selectPrice, type PriceMention } from './prices';
 import {
   buildTextTree,
+  findInnermostBlock,
   getBlockText,
+  getUnlinkedText,
   listAncestry,
   listSubtree,
   type TextBlock,
   type TextTree,
 } from './text-blocks';
-import { findColour, findFuel, findKm, findModelYear } from './text-fields';
+import { findColour, findFuel, findKm, findModelYear, getUniqueValue } from './text-fields';
 import { findTitles, isHeading } from './titles';
 
 const SOLD_PATTERN = /(^|\t)\W*vendid[ao]\W*($|\t)/im;
@@ -38,18 +40,24 @@ function findDetailUrl(
   });
   const detailLink =
     links.find(({ text }) => text.replace(/\s/g, ' ').includes(title)) ??
+    links.find(({ text }) => text.includes(' ') && title.includes(text)) ??
     links.find(({ link }) => findPhotoUrls(link, page.baseUrl).length > 0) ??
     links.find(({ text }) => DETAIL_LINK_PATTERN.test(text)) ??
     links.find(({ link }) => [link.parent ?? link, ...listSubtree(link)].some(isHeading));
   return detailLink?.url ?? null;
 }
 
-function readFields(text: string, titles: string[], page: PageContext): ListedVehicle {
+function readFields(
+  text: string,
+  titles: string[],
+  page: PageContext,
+  nearbyText = text,
+): ListedVehicle {
   const [title = ''] = titles;
   return {
     ...EMPTY_VEHICLE,
     titles,
-    modelYear: findModelYear(text, title, page.maxModelYear),
+    modelYear: findModelYear(text, title, page.maxModelYear, nearbyText),
     km: findKm(text),
     fuel: findFuel(text, title),
     colour: findColour(text),
@@ -66,12 +74,15 @@ function readCard(
   return {
     ...readFields(getBlockText(tree, card.block), titles, page),
     url: findDetailUrl(tree, card, titles[0] ?? '', page),
-    askingPriceCentavos: selectPrice(mentions, card.core),
+    askingPriceCentavos: selectPrice(mentions, card.block),
     photoUrls: findPhotoUrls(card.block, page.baseUrl),
   };
 }
 
-/** A detail page spreads its fields over sections; the statement nearest to the price wins. */
+/**
+ * A detail page spreads its fields over sections; the statement nearest to the price wins. Links
+ * are left out, because menus have entries such as "0km" and "Diesel".
+ */
 function readDetailPage(
   tree: TextTree,
   core: TextBlock,
@@ -80,7 +91,9 @@ function readDetailPage(
 ): ListedVehicle {
   const titles = findTitles(tree, tree.root, core, documentTitle);
   const fields = listAncestry(core)
-    .map((scope) => readFields(getBlockText(tree, scope), titles, page))
+    .map((scope) =>
+      readFields(getUnlinkedText(tree, scope), titles, page, getBlockText(tree, core)),
+    )
     .reduce(fillMissingFields);
   return { ...fields, photoUrls: findPhotoUrls(tree.root, page.baseUrl) };
 }
@@ -88,14 +101,28 @@ function readDetailPage(
 function readTree(tree: TextTree, documentTitle: string, page: PageContext): ListedVehicle[] {
   const mentions = findPriceMentions(tree);
   const cards = findCards(tree, mentions, page);
-  return cards
+  const vehicles = cards
     .filter(({ block }) => !SOLD_PATTERN.test(getBlockText(tree, block)))
-    .map((card) => {
-      const vehicle = readCard(tree, card, mentions, page);
-      if (cards.length > 1 || vehicle.url) return vehicle;
-      const { askingPriceCentavos } = vehicle;
-      return { ...readDetailPage(tree, card.core, documentTitle, page), askingPriceCentavos };
-    });
+    .map((card) => readCard(tree, card, mentions, page));
+
+  // A detail page can state its vehicle in several unlike blocks, none of which links elsewhere.
+  const isDetailPage =
+    vehicles.length === cards.length &&
+    vehicles.every(({ url }) => url === null) &&
+    new Set(cards.map(({ core }) => getSignature(core))).size === cards.length &&
+    new Set(vehicles.flatMap(({ modelYear }) => modelYear ?? [])).size <= 1;
+  if (cards.length === 0 || !isDetailPage) return vehicles;
+
+  const start = Math.min(...cards.map(({ core }) => core.start));
+  const end = Math.max(...cards.map(({ core }) => core.end));
+  const vehicle = readDetailPage(
+    tree,
+    findInnermostBlock(tree.root, start, end),
+    documentTitle,
+    page,
+  );
+  const prices = vehicles.map(({ askingPriceCentavos }) => askingPriceCentavos);
+  return [{ ...vehicle, askingPriceCentavos: getUniqueValue(prices) }];
 }
 
 /** Reads the vehicles that a page shows. On a detail page, the suggestions below it are left out. */

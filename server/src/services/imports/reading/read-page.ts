@@ -13,10 +13,9 @@ import { readCards } from './read-cards';
 import { readRecords } from './records';
 
 export interface PageContent extends PageLinks {
+  isFeed: boolean;
   vehicles: ListedVehicle[];
 }
-
-const NO_LINKS: PageLinks = { paginationUrls: [], stockListUrl: null };
 
 /** Scripts that generate a feed often leave the content type at `text/html`. */
 function detectFormat({ body, contentType }: FetchedPage): 'html' | 'xml' | 'json' {
@@ -33,36 +32,41 @@ function assertNestingDepth(nodes: AnyNode[], depth = 0): void {
   for (const node of nodes) if (hasChildren(node)) assertNestingDepth(node.children, depth + 1);
 }
 
+function readStructuredData($: CheerioAPI, page: PageContext): ListedVehicle[] {
+  const jsonLdRecords = readRecords(listJsonLdValues($), page);
+  return jsonLdRecords.length > 0 ? jsonLdRecords : readRecords(listEmbeddedValues($), page);
+}
+
+function addCardFields(record: ListedVehicle, card: ListedVehicle | undefined): ListedVehicle {
+  return card && !hasConflictingFields(record, card) ? fillMissingFields(record, card) : record;
+}
+
 function readHtmlVehicles($: CheerioAPI, page: PageContext): ListedVehicle[] {
-  const getKey = ({ url }: ListedVehicle): string => getUrlKey(url ?? page.pageUrl);
   const [body] = $('body');
   const cards = normalizeVehicles(body ? readCards(body, $('title').first().text(), page) : []);
-  const jsonLdRecords = readRecords(listJsonLdValues($), page);
-  const records = normalizeVehicles(
-    jsonLdRecords.length > 0 ? jsonLdRecords : readRecords(listEmbeddedValues($), page),
-  );
+  const records = normalizeVehicles(readStructuredData($, page));
+  const findByUrl = (vehicles: ListedVehicle[], url: string | null): ListedVehicle | undefined =>
+    vehicles.find((vehicle) => url && vehicle.url && getUrlKey(vehicle.url) === getUrlKey(url));
 
   const canonicalUrl = resolveUrl($('link[rel=canonical]').attr('href'), page.baseUrl);
-  const ownKeys = [page.pageUrl, canonicalUrl ?? page.pageUrl].map(getUrlKey);
-  const ownRecord = records.find((record) => record.url && ownKeys.includes(getKey(record)));
-  // Structured data sometimes covers only the featured part of a list.
-  if (!ownRecord && cards.length > records.length) return cards;
+  const pageRecord =
+    findByUrl(records, page.pageUrl) ??
+    findByUrl(records, canonicalUrl) ??
+    (records.length === 1 && cards.length === 1 ? records[0] : undefined);
+  if (pageRecord)
+    return [addCardFields(pageRecord, cards.length === 1 && !cards[0]?.url ? cards[0] : undefined)];
 
-  const cardsByKey = new Map(
-    cards.filter((card) => card.url || cards.length === 1).map((card) => [getKey(card), card]),
-  );
-  return (ownRecord ? [ownRecord] : records).map((record, _index, { length: recordCount }) => {
-    const card =
-      (record.url && cardsByKey.get(getKey(record))) ||
-      (recordCount === 1 && cardsByKey.get(getUrlKey(page.pageUrl)));
-    return card && !hasConflictingFields(record, card) ? fillMissingFields(record, card) : record;
-  });
+  // Structured data sometimes covers only the featured part of a list.
+  if (cards.length > records.length) return cards;
+  return records.map((record) => addCardFields(record, findByUrl(cards, record.url)));
 }
 
 function readContent(fetchedPage: FetchedPage, maxModelYear: number): PageContent {
   const { url, body, contentType } = fetchedPage;
   const readFeed = (value: unknown): PageContent => ({
-    ...NO_LINKS,
+    isFeed: true,
+    paginationUrls: [],
+    stockListUrl: null,
     vehicles: normalizeVehicles(readRecords(value, { pageUrl: url, baseUrl: url, maxModelYear })),
   });
   const format = detectFormat(fetchedPage);
@@ -82,15 +86,15 @@ function readContent(fetchedPage: FetchedPage, maxModelYear: number): PageConten
 
   const baseUrl = resolveUrl($('base').attr('href'), url) ?? url;
   const page = { pageUrl: url, baseUrl, maxModelYear };
-  return { ...findPageLinks($, page), vehicles: readHtmlVehicles($, page) };
+  return { ...findPageLinks($, page), isFeed: false, vehicles: readHtmlVehicles($, page) };
 }
 
 /** Returns one vehicle and link more than an import takes, so that the caller sees the excess. */
 export function readPage(fetchedPage: FetchedPage, maxModelYear: number): PageContent {
-  const { vehicles, paginationUrls, stockListUrl } = readContent(fetchedPage, maxModelYear);
+  const content = readContent(fetchedPage, maxModelYear);
   return {
-    vehicles: vehicles.slice(0, MAX_VEHICLE_COUNT + 1),
-    paginationUrls: paginationUrls.slice(0, MAX_LIST_PAGE_COUNT + 1),
-    stockListUrl,
+    ...content,
+    vehicles: content.vehicles.slice(0, MAX_VEHICLE_COUNT + 1),
+    paginationUrls: content.paginationUrls.slice(0, MAX_LIST_PAGE_COUNT + 1),
   };
 }

@@ -109,9 +109,9 @@ function readFields(fields: Fields, page: PageContext): ListedVehicle {
     (model ? [brand, model, version].filter(Boolean).join(' ') : '');
   const url = parseField('url', (link) => resolveUrl(link, page.baseUrl));
   const yearsInUrl = URL_YEARS_PATTERN.exec(url ?? '')?.[0] ?? '';
-  const isInMiles = listValues(fields, 'km').some(
-    (km) => isObject(km) && /^s?mi/i.test(toText(listValues(getFields(km), 'unit'))),
-  );
+  const isInMiles = listValues(fields, 'km')
+    .flat()
+    .some((km) => isObject(km) && /^s?mi/i.test(toText(listValues(getFields(km), 'unit'))));
   const isInReais = parseField('currency', (currency) => /^(BRL|R\$)$/i.test(currency)) ?? true;
   const photoLinks = listValues(fields, 'photos')
     .map(listImageLinks)

@@ -83,6 +83,14 @@ export function getBlockText({ pageText }: TextTree, block: TextBlock): string {
   return pageText.slice(block.start, block.end).trim();
 }
 
+export function getUnlinkedText({ pageText }: TextTree, block: TextBlock): string {
+  const links = listSubtree(block).filter(({ element }) => element.name === 'a');
+  const starts = [block.start, ...links.map(({ end }) => end)];
+  return starts
+    .map((start, index) => pageText.slice(start, links[index]?.start ?? block.end))
+    .join('\n');
+}
+
 /** Returns `block` and its descendants in document order. */
 export function listSubtree(block: TextBlock): TextBlock[] {
   return [block, ...block.children.flatMap(listSubtree)];

@@ -9,8 +9,8 @@ import {
 
 const YEAR = String.raw`(?:19|20)\d\d`;
 const YEARS = String.raw`(?:(?:${YEAR}|\d\d)\s?[/-]\s?(?:${YEAR}|\d\d)|${YEAR})`;
-const NUMBER_START = String.raw`(?<![\w/$-]|\d[.,])`;
-const NUMBER_END = String.raw`(?![\w/]|[.,-]\d)`;
+const NUMBER_START = String.raw`(?<![\w$]|\d[.,/-])`;
+const NUMBER_END = String.raw`(?!\w|[.,/-]\d)`;
 const DISTANCE = String.raw`(?:\d{1,3}(?:,\d)? ?mil|\d{1,3}(?:[.,]\d{3})+|\d+)`;
 const FUEL_WORD = String.raw`(?:flex|gasolina|[áa]lcool|etanol|diesel|el[ée]trico|h[íi]brido|gnv)`;
 const COLOUR_WORD = String.raw`(?:(?:branc|pret|vermelh|amarel|dourad|rox)[ao]|prata|cinza|azul|verde|marrom|bege|vinho|laranja|grafite)`;
@@ -35,9 +35,9 @@ const TITLE_YEAR_PATTERNS = [
   ...compilePatterns(String.raw`${NUMBER_START}(\d\d/\d\d)${NUMBER_END}`),
 ];
 const KM_PATTERNS = compilePatterns(
-  String.raw`\b(?:kms?(?: rodados| atual)?\s?:|[qk]u?ilometragem\s?:)\s?(${DISTANCE})(?:km|${NUMBER_END})`,
-  String.raw`(?<!(?:garantia|revis|autonomia|troca|até|cada|raio)[^\n,]{0,25})${NUMBER_START}(?!${YEAR} km \d)(${DISTANCE}) ?kms?\b(?!/|\sde (?:autonomia|garantia|dist|você)|\spor litro)`,
-  String.raw`\bkm (${DISTANCE})${NUMBER_END}(?<!\d ?km .*)`,
+  String.raw`\b(?:kms?(?: rodados| atual)?\s?:\s?|[qk]u?ilometragem(?:\s?:\s?| |\n(?=.* km$)))(${DISTANCE})(?:km|${NUMBER_END})`,
+  String.raw`(?<!(?:garantia|revis|autonomia|troca|até|cada|raio|franquia)[^\n,]{0,25})${NUMBER_START}(?!${YEAR} km \d)(${DISTANCE}) ?kms?\b(?!/[lh]|\sde (?:autonomia|garantia|dist|você)|\spor litro)`,
+  String.raw`(?<=^|[^\d ] ?|\b${YEAR} )\bkm (${DISTANCE})${NUMBER_END}`,
   // A label that stands alone can belong to the value above it or to the value below it.
   String.raw`(?<=^(?:kms?|[qk]u?ilometragem)\n)(?!${YEAR}$|[1-9]$)(${DISTANCE})$|(?<!R\$\n)^(?!${YEAR}$|[1-9]$)(${DISTANCE})(?=\n(?:kms?|[qk]u?ilometragem)$)`,
 );
@@ -86,7 +86,13 @@ export function parseKm(text: string): number | null {
   return kmSchema.safeParse(parseTypedNumber(text).value).data ?? null;
 }
 
-export function findModelYear(text: string, title: string, maxModelYear: number): number | null {
+/** A year inside a sentence counts only in `title` and `nearbyText`. */
+export function findModelYear(
+  text: string,
+  title: string,
+  maxModelYear: number,
+  nearbyText = text,
+): number | null {
   const isPeugeot2008 = PEUGEOT_2008_PATTERN.test(text);
   const findYear = (source: string, patterns: RegExp[]): number | null =>
     findValue(isPeugeot2008 ? source.replaceAll('2008', '') : source, patterns, (match) =>
@@ -95,7 +101,7 @@ export function findModelYear(text: string, title: string, maxModelYear: number)
   return (
     findYear(text, STATED_YEAR_PATTERNS) ??
     findYear(title, TITLE_YEAR_PATTERNS) ??
-    findYear(text, UNLABELLED_YEAR_PATTERNS)
+    findYear(nearbyText, UNLABELLED_YEAR_PATTERNS)
   );
 }
 

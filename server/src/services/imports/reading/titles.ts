@@ -3,6 +3,7 @@ import { getBlockText, listSubtree, type TextBlock, type TextTree } from './text
 
 const MAX_TITLE_LENGTH = 140;
 const MAX_TITLE_COUNT = 6;
+const TITLE_BOUNDARY_PATTERN = /(?:R\$|\bkm:|\b\d[\d.]*(?: mil)?\s?km\b|[·•|])[^\t]*/i;
 
 /** Labels, badges and buttons are made of these words; a vehicle's name has at least one other. */
 const GENERIC_WORDS = new Set(
@@ -22,10 +23,10 @@ function listWords(text: string): string[] {
   return normalizeText(text).match(/[a-z0-9]+/g) ?? [];
 }
 
-/** Cuts a line at its first price, distance or list separator, and drops decoration. */
+/** Drops a label, decoration and a final pair of years. */
 function cleanLine(line: string): string {
   return line
-    .replace(/R\$.*|\b(?:km:|\d[\d.]*(?: mil)?\s?km\b).*|[·•|].*/i, '')
+    .replace(/^\W*(marca|modelo|versão|veículo)\s?:/i, '')
     .replace(/\s+/g, ' ')
     .replace(/^[^\p{L}\d]+|(?:\d{4} ?\/ ?\d{4})?[^\p{L}\d.)!+]*$/gu, '')
     .replace(/[ –-]+$/, '');
@@ -38,8 +39,15 @@ function isTitle(line: string): boolean {
   );
 }
 
+/** Reduces each line to its likeliest title, between prices, distances and list separators. */
 function listLines(text: string): string[] {
-  return text.split('\n').map((line) => cleanLine(line.slice(0, 2 * MAX_TITLE_LENGTH)));
+  return text.split('\n').map((line) => {
+    const parts = line
+      .slice(0, 2 * MAX_TITLE_LENGTH)
+      .split(TITLE_BOUNDARY_PATTERN)
+      .map(cleanLine);
+    return parts.find(isTitle) ?? parts[0] ?? '';
+  });
 }
 
 function listTitleLines(text: string): string[] {
@@ -87,7 +95,14 @@ export function findTitles(
   );
   const text = getBlockText(tree, block);
   const lines = listLines(text);
-  const titles = headings.length > 0 ? [...repeatedHeadings, ...headings] : listTitleLines(text);
+  // Beside a heading, a line of one word can be the brand that the heading leaves out.
+  const plainLines = listTitleLines(text).filter(
+    (line) => headings.length === 0 || !line.includes(' '),
+  );
+  const imageLabels = listSubtree(core).flatMap(({ element }) =>
+    listTitleLines(element.attribs.alt ?? ''),
+  );
+  const titles = [...repeatedHeadings, ...headings, ...plainLines, ...imageLabels];
   return [...new Set(titles)].slice(0, MAX_TITLE_COUNT).map((title) => {
     const index = lines.findIndex((line) => line.startsWith(title));
     if (index < 0) return title;
