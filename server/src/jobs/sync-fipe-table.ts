@@ -13,7 +13,11 @@ export const syncFipeTableJob: Job = {
   async run(context) {
     const summary = await syncFipeTables(context);
     if (!summary.isCheckComplete) {
-      const options = { jobKey: `${JOB_NAME}:retry`, runAt: addHours(context.getNow(), 1) };
+      const options = {
+        jobKey: `${JOB_NAME}:retry`,
+        queueName: JOB_NAME,
+        runAt: addHours(context.getNow(), 1),
+      };
       await enqueueJob(context.database, JOB_NAME, {}, options);
     }
     return summary;

@@ -1,6 +1,6 @@
 import type { HttpsClient } from '../../core/https-client';
 import { FipeTableFileError } from '../../services/fipe-table-file/fipe-table';
-import { parseFipeTable } from '../../services/fipe-table-file/parse-fipe-table';
+import { parseFipeTableInSlices } from '../../services/fipe-table-file/parse-fipe-table';
 import { FipeProviderError, type FipeTableProvider } from '../../services/fipe/providers';
 import { sendProviderRequest } from './provider-request';
 
@@ -33,7 +33,7 @@ export function createFipexTableProvider(options: FipexOptions): FipeTableProvid
         );
       }
       try {
-        return parseFipeTable(body);
+        return await parseFipeTableInSlices(body);
       } catch (error) {
         throw error instanceof FipeTableFileError ? new FipeProviderError(error.message) : error;
       }

@@ -3,6 +3,7 @@ import { subHours } from 'date-fns/subHours';
 import { sql } from 'drizzle-orm';
 import type { Executor } from '../../core/database';
 import { fipeTables, referenceValues } from '../../models/reference-values';
+import { shiftMonth } from './months';
 import { formatValueKey, groupByValueKey, type ValueKey } from './value-key';
 
 const EXPIRY_HOURS = 30 * 24;
@@ -15,6 +16,7 @@ export interface CurrentRow extends ValueKey {
   isOmitted: boolean;
   isInTable: boolean;
   isExpired: boolean;
+  isOutdated: boolean;
 }
 
 interface CurrentRowsStatement {
@@ -43,6 +45,7 @@ function prepareStatement(executor: Executor): CurrentRowsStatement {
       isOmitted,
       isInTable: sql<boolean>`stored.is_in_table`,
       isExpired: sql<boolean>`(${isConfirmedByTable} or ${isConfirmedByApi}) is not true`,
+      isOutdated: sql<boolean>`${isOmitted} or stored.reference_month < ${sql.placeholder('lastMonth')}`,
     })
     .from(
       sql`
@@ -69,11 +72,13 @@ export async function findCurrentRows(
   const statement = statementsByExecutor.get(executor) ?? prepareStatement(executor);
   statementsByExecutor.set(executor, statement);
   const distinctKeys = [...new Map(keys.map((key) => [formatValueKey(key), key])).values()];
+  const today = getBusinessDate(now);
   const rows = await statement.execute({
     fipeCodes: distinctKeys.map((key) => key.fipeCode),
     modelYears: distinctKeys.map((key) => key.modelYear),
     cutoffTime: subHours(now, EXPIRY_HOURS),
-    today: getBusinessDate(now),
+    today,
+    lastMonth: shiftMonth(today.slice(0, 7), -1),
   });
   return groupByValueKey(rows);
 }

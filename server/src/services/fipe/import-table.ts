@@ -98,13 +98,13 @@ export async function importFipeTable(
   }
   return context.database.transaction(async (transaction) => {
     await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('tabelou.fipe-import'))`);
+    await storeCatalogue(transaction, table);
     const storedMonths = await listStoredMonths(transaction);
     const baselineMonth = storedMonths.find((month) => month <= referenceMonth);
     if (baselineMonth) await assertCodeCoverage(transaction, table, baselineMonth);
 
     const importedAt = context.getNow();
     const removedCodes = await replaceTableRows(transaction, table, importedAt);
-    await storeCatalogue(transaction, table);
     await transaction
       .insert(fipeTables)
       .values({ referenceMonth, source, rowCount, importedAt })
@@ -112,6 +112,8 @@ export async function importFipeTable(
         target: fipeTables.referenceMonth,
         set: { source, rowCount, importedAt },
       });
+    // Discards lookup plans that were prepared while the table was small enough to scan.
+    await transaction.execute(sql`analyze ${referenceValues}`);
 
     const isCurrent = storedMonths.every((month) => month <= referenceMonth);
     if (isCurrent) {

@@ -3,19 +3,14 @@ import type { Executor } from '../../core/database';
 import type { VehicleRow } from '../../models/vehicles';
 import type { ServiceContext } from '../context';
 import { findCurrentRows, type CurrentRow } from './current-rows';
-import { getBusinessMonth, shiftMonth } from './months';
 import { formatValueKey, ZERO_KM_YEAR, type ValueKey } from './value-key';
 
 export type VehicleIdentity = Pick<VehicleRow, 'fipeCode' | 'modelYear' | 'fuel' | 'zeroKm'>;
 
-export interface StoredValue extends CurrentRow {
-  isOutdated: boolean;
-  /** Whether FIPE lists no other fuel for the key in this month. */
-  isOnlyFuel: boolean;
-}
-
 export interface LookupResult {
-  value: StoredValue | null;
+  value: CurrentRow | null;
+  /** Whether FIPE lists no other fuel for the key of `value` in its month. */
+  isOnlyFuel: boolean;
   /** The missing or expired keys whose refresh can change `value`, in order of precedence. */
   staleKeys: ValueKey[];
 }
@@ -53,18 +48,15 @@ export async function lookUpValues(
   vehicles: VehicleIdentity[],
 ): Promise<LookupResult[]> {
   const now = context.getNow();
-  const lastMonth = shiftMonth(getBusinessMonth(now), -1);
   const rowsByKey = await findCurrentRows(executor, vehicles.flatMap(listCandidateKeys), now);
   return vehicles.map((vehicle) => {
     const keys = listCandidateKeys(vehicle);
     const rowSets = keys.map((key) => rowsByKey.get(formatValueKey(key)));
     const rows = rowSets.find((rowSet) => rowSet?.every(isUsableRow)) ?? [];
-    const row = selectByFuel(rows, vehicle.fuel);
-    const value = row && {
-      ...row,
-      isOutdated: row.isOmitted || row.referenceMonth < lastMonth,
+    return {
+      value: selectByFuel(rows, vehicle.fuel) ?? null,
       isOnlyFuel: rows.length === 1,
+      staleKeys: listStaleKeys(keys, rows),
     };
-    return { value: value ?? null, staleKeys: listStaleKeys(keys, rows) };
   });
 }

@@ -9,7 +9,7 @@ import type { Executor } from '../../core/database';
 import { referenceValues, type ReferenceValueRow } from '../../models/reference-values';
 import type { VehicleRow } from '../../models/vehicles';
 import type { ServiceContext } from '../context';
-import { lookUpValues, type StoredValue, type VehicleIdentity } from './lookup';
+import { lookUpValues, type LookupResult, type VehicleIdentity } from './lookup';
 import { shiftMonth } from './months';
 import type { PricedVehicle } from './price-comparisons';
 import { formatValueKey, groupByValueKey } from './value-key';
@@ -17,12 +17,15 @@ import { formatValueKey, groupByValueKey } from './value-key';
 const HISTORY_MONTH_COUNT = 12;
 
 /** A series keeps to one fuel, except where FIPE relabelled the fuel of a key's only row. */
-function selectSeries(value: StoredValue, rows: ReferenceValueRow[]): ReferenceValueRow[] {
+function selectSeries(
+  { value, isOnlyFuel }: LookupResult,
+  rowsByKey: Map<string, ReferenceValueRow[]>,
+): ReferenceValueRow[] {
+  if (!value) return [];
+  const rows = rowsByKey.get(formatValueKey(value)) ?? [];
   const isOnlyRowOfMonth = (row: ReferenceValueRow): boolean =>
     rows.every((other) => other === row || other.referenceMonth !== row.referenceMonth);
-  return rows.filter(
-    (row) => row.fuel === value.fuel || (value.isOnlyFuel && isOnlyRowOfMonth(row)),
-  );
+  return rows.filter((row) => row.fuel === value.fuel || (isOnlyFuel && isOnlyRowOfMonth(row)));
 }
 
 /** Returns each vehicle's rows, oldest first, in the 12 months that end with its current value. */
@@ -31,9 +34,9 @@ async function findSeries(
   executor: Executor,
   vehicles: VehicleIdentity[],
 ): Promise<ReferenceValueRow[][]> {
-  const values = (await lookUpValues(context, executor, vehicles)).map((result) => result.value);
-  const conditions = values
-    .filter((value) => value !== null)
+  const results = await lookUpValues(context, executor, vehicles);
+  const conditions = results
+    .flatMap((result) => result.value ?? [])
     .map(({ fipeCode, modelYear, referenceMonth }) =>
       and(
         eq(referenceValues.fipeCode, fipeCode),
@@ -45,7 +48,7 @@ async function findSeries(
         ),
       ),
     );
-  if (conditions.length === 0) return values.map(() => []);
+  if (conditions.length === 0) return results.map(() => []);
   const rowsByKey = groupByValueKey(
     await executor
       .select()
@@ -53,9 +56,7 @@ async function findSeries(
       .where(or(...conditions))
       .orderBy(referenceValues.referenceMonth),
   );
-  return values.map((value) =>
-    value ? selectSeries(value, rowsByKey.get(formatValueKey(value)) ?? []) : [],
-  );
+  return results.map((result) => selectSeries(result, rowsByKey));
 }
 
 export async function getReferenceHistory(

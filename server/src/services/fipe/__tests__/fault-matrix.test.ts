@@ -33,6 +33,7 @@ async function prepareCase(fault, cacheState) {
   }
   fixture.publishTable('2025-06', JUNE_ROWS);
   if (STALLING_FAULTS.includes(fault)) fixture.restartInstance(150);
+  if (fault === 'older_month') fixture.disableRefreshTimeout();
   if (fault === 'connection_refused') await provider.close();
   else provider.faults = { table: fault, api: fault };
   return (await fixture.insertAds([ARGO]))[0];

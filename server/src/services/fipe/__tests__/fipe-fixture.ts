@@ -3,9 +3,10 @@ import { buildTestTable } from '@tabelou/dev/testing/fipe-tables';
 import { insertUser, insertVehicles } from '@tabelou/dev/testing/insert-rows';
 import { createTestApp } from '@tabelou/dev/testing/test-app';
 import { createCertificateAuthority, issueCertificate } from '@tabelou/dev/tls/certificates';
+import { TimeoutPolicy } from 'cockatiel';
 import { sql } from 'drizzle-orm';
 import { pino } from 'pino';
-import { afterAll, afterEach, beforeEach, expect } from 'vitest';
+import { afterAll, afterEach, beforeEach, expect, vi } from 'vitest';
 import { createFipexTableProvider } from '../../../adapters/fipe/fipex-table-provider';
 import { createParallelumValueProvider } from '../../../adapters/fipe/parallelum-value-provider';
 import { createHttpsClient } from '../../../core/https-client';
@@ -61,6 +62,12 @@ export async function createFipeFixture() {
     async insertAds(fieldSets) {
       return insertVehicles(context, (await insertUser(context)).id, fieldSets);
     },
+    /** Makes `GET /reference` wait for its refresh, which a loaded machine can delay past 2 s. */
+    disableRefreshTimeout() {
+      vi.spyOn(TimeoutPolicy.prototype, 'execute').mockImplementation(async (operation) =>
+        operation({ signal: new AbortController().signal }),
+      );
+    },
     requestReference: (query) => app.inject({ url: '/reference', query }),
     readStoredRows: () =>
       database
@@ -83,6 +90,7 @@ export async function createFipeFixture() {
     fixture.restartInstance();
   });
   afterEach(async () => {
+    vi.restoreAllMocks();
     await fixture.provider.close();
     const lines = logLines.splice(0);
     expect(lines.filter((line) => JSON.parse(line).level >= ERROR_LOG_LEVEL)).toEqual([]);

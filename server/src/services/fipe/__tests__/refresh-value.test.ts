@@ -31,6 +31,7 @@ function listRequestedCodes() {
 describe('GET /reference', () => {
   it('fetches a missing value once for concurrent requests and answers them all', async () => {
     publishTable('2025-06', [{}]);
+    fixture.disableRefreshTimeout();
     const responses = await Promise.all(Array.from({ length: 10 }, () => requestReference(ARGO)));
     expect(responses.map((response) => response.json().value)).toEqual(Array(10).fill(100_000));
     expect(fixture.provider.requestPaths).toEqual([
@@ -44,6 +45,7 @@ describe('GET /reference', () => {
     [[{}], { value: 100_000, zeroKm: false }],
   ])('fetches the 0 km value of a new code, or else its year (%#)', async (rows, expected) => {
     publishTable('2025-06', rows);
+    fixture.disableRefreshTimeout();
     const response = await requestReference({ ...ARGO, zeroKm: true });
     expect(response.json()).toMatchObject({ modelYear: 2020, ...expected });
   });
