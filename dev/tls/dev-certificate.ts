@@ -1,10 +1,9 @@
 import { X509Certificate } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
-import { isIP } from 'node:net';
 import os from 'node:os';
 import path from 'node:path';
-import type { CertificateFiles } from '@tabelou/server/core/server-certificate';
+import { coversHost, type CertificateFiles } from '@tabelou/server/core/server-certificate';
 import { addDays } from 'date-fns';
 import {
   createCertificateAuthority,
@@ -51,7 +50,7 @@ function isReusable({ cert }: Certificate, authority: Certificate, hosts: string
   return (
     certificate.verify(new X509Certificate(authority.cert).publicKey) &&
     new Date(certificate.validTo) > addDays(new Date(), MIN_REMAINING_DAY_COUNT) &&
-    hosts.every((host) => (isIP(host) ? certificate.checkIP(host) : certificate.checkHost(host)))
+    hosts.every((host) => coversHost(certificate, host))
   );
 }
 

@@ -12,7 +12,7 @@ afterEach(() => vi.restoreAllMocks().useRealTimers());
 
 it('creates a servable certificate with a private key file, and reuses it', async () => {
   const certificate = await ensureDevCertificate(directory);
-  expect(loadServerCertificate(certificate).tlsOptions.cert).toBe(certificate.cert);
+  expect(loadServerCertificate(certificate, '[::1]').tlsOptions.cert).toBe(certificate.cert);
   expect(statSync(certificate.keyFile).mode & 0o077).toBe(0);
   expect(await ensureDevCertificate(directory)).toEqual(certificate);
 });

@@ -17,7 +17,7 @@ import {
 } from '@tabelou/dev/tls/certificates';
 import { writeCertificate } from '@tabelou/dev/tls/dev-certificate';
 import { addDays, subDays } from 'date-fns';
-import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { SECURITY_HEADERS } from '../middleware/security-headers';
 import { startServer } from '../server';
 
@@ -26,7 +26,7 @@ const host = '127.0.0.1';
 const directory = createTemporaryDirectory();
 const authority = await createCertificateAuthority();
 const ca = authority.cert;
-const { context, close } = await createTestContext();
+const { context, close } = await createTestContext({ publicUrl: `https://${host}` });
 afterAll(close);
 
 const createCertificate = (options = {}) =>
@@ -36,6 +36,7 @@ const rsaCertificate = await createCertificate({ keyType: 'rsa' });
 async function startTestServer({
   changeFiles = () => {},
   port = 0,
+  http = {},
   onFinished = onTestFinished,
 } = {}) {
   const prefix = path.join(directory, randomUUID());
@@ -48,6 +49,7 @@ async function startTestServer({
     host,
     port,
     certificateFiles: files,
+    http,
     jobs: [],
   });
   onFinished(() => server.close());
@@ -135,6 +137,7 @@ describe.each([
     /TLS_CERT_FILE: .* expired at/,
   ],
   ['not yet valid', replaceCertificate({ notBefore: addDays(new Date(), 1) }), /not valid before/],
+  ['for another host', replaceCertificate({ hosts: ['other.test'] }), /does not name 127.0.0.1/],
   [
     'for another key',
     (files) => writeFileSync(files.keyFile, authority.key),
@@ -186,7 +189,7 @@ it('loses no request and keeps its TLS policy when the certificate is renewed un
     await expect(performHandshake(port, options)).rejects.toThrow('alert');
 });
 
-it('finishes a running request on close and accepts no new connection', async () => {
+it('finishes a running request on close, and ends new and unused connections', async () => {
   const server = await startTestServer();
   const request = https.request(`${server.url}/auth/google`, {
     ca,
@@ -196,16 +199,27 @@ it('finishes a running request on close and accepts no new connection', async ()
   });
   request.write('{');
   await once(server.app.server, 'request');
+  const unusedSocket = tls.connect({ host, port: server.port, ca }).on('error', () => {});
+  await once(unusedSocket, 'secureConnect');
+  const forceClose = vi.spyOn(server.app.server, 'closeAllConnections');
   const closing = server.close();
   await expect
     .poll(() => performHandshake(server.port).catch((error) => error.code), POLLING)
     .toBe('ECONNREFUSED');
+  await expect.poll(() => unusedSocket.resume().closed, POLLING).toBe(true);
   const [response] = await once(request.end('}'), 'response');
   expect(JSON.parse(await text(response)).fields).toHaveProperty('idToken');
   await closing;
+  expect(forceClose).not.toHaveBeenCalled();
 });
 
 it('names a port that is in use', async () => {
   const { port } = await startTestServer();
   await expect(startTestServer({ port })).rejects.toThrow(`${host}:${port} (EADDRINUSE)`);
+});
+
+it('serves a certificate for an inner name behind a trusted proxy', async () => {
+  const changeFiles = replaceCertificate({ hosts: ['inner.test'] });
+  const { port } = await startTestServer({ changeFiles, http: { trustedProxies: [host] } });
+  expect((await performHandshake(port, { servername: 'inner.test' })).protocol).toBe('TLSv1.3');
 });

@@ -1,5 +1,6 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { isIP } from 'node:net';
 import { createSecureContext, type SecureContextOptions, type Server } from 'node:tls';
 import type { Logger } from 'pino';
 import { CommandError } from './errors';
@@ -40,8 +41,17 @@ export function readCertificateFile(settingName: string, file: string): [string,
   return readPemFile(settingName, file, 'a certificate', (pem) => new X509Certificate(pem));
 }
 
-/** Throws a `CommandError` unless the files hold a currently valid certificate and its key. */
-export function loadServerCertificate({ certFile, keyFile }: CertificateFiles): ServerCertificate {
+/** `host` is a name or an IP address; an IPv6 address may have a URL's brackets. */
+export function coversHost(certificate: X509Certificate, host: string): boolean {
+  const address = host.replace(/^\[|\]$/g, '');
+  return Boolean(isIP(address) ? certificate.checkIP(address) : certificate.checkHost(host));
+}
+
+/** Throws a `CommandError` unless the files hold a valid certificate for `publicHost` and its key. */
+export function loadServerCertificate(
+  { certFile, keyFile }: CertificateFiles,
+  publicHost: string | null,
+): ServerCertificate {
   const [cert, certificate] = readCertificateFile('TLS_CERT_FILE', certFile);
   const [key, privateKey] = readPemFile(
     'TLS_KEY_FILE',
@@ -66,6 +76,11 @@ export function loadServerCertificate({ certFile, keyFile }: CertificateFiles): 
       `TLS_CERT_FILE: the certificate in ${certFile} is not valid before ${validFrom.toISOString()}. Check the system clock.`,
     );
   }
+  if (publicHost && !coversHost(certificate, publicHost)) {
+    throw new CommandError(
+      `TLS_CERT_FILE: the certificate in ${certFile} does not name ${publicHost}. Correct it or PUBLIC_URL, or set TRUSTED_PROXIES behind a load balancer.`,
+    );
+  }
   const tlsOptions = { ...TLS_POLICY, honorCipherOrder: true, cert, key };
   try {
     createSecureContext(tlsOptions);
@@ -80,7 +95,7 @@ export function loadServerCertificate({ certFile, keyFile }: CertificateFiles): 
 /** Serves each valid renewal to new connections and leaves open ones alone. Returns a stop function. */
 export function watchServerCertificate(
   server: Server,
-  files: CertificateFiles,
+  loadCertificate: () => ServerCertificate,
   initialCertificate: ServerCertificate,
   logger: Logger,
 ): () => void {
@@ -88,7 +103,7 @@ export function watchServerCertificate(
   let lastFailure: string | null = null;
   const timer = setInterval(() => {
     try {
-      const renewal = loadServerCertificate(files);
+      const renewal = loadCertificate();
       lastFailure = null;
       if (renewal.tlsOptions.cert === current.tlsOptions.cert) return;
       // `setSecureContext` resets every option that it is not given, the cipher list included.
