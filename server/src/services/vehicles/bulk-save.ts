@@ -8,6 +8,8 @@ import type { Transaction } from '../../core/database';
 import { createSchemaError, createValidationError } from '../../core/errors';
 import type { UserRow } from '../../models/users';
 import { runWithUserLock } from '../accounts/users';
+import { getCatalogue, type Catalogue } from '../catalogue/catalogue';
+import { matchVersions } from '../catalogue/match-versions';
 import type { ServiceContext } from '../context';
 import { assertPaidPlan } from '../plans/paid-plan';
 import { toBulkResults } from './bulk-result';
@@ -17,17 +19,28 @@ import { findOwnVehicles, indexById, isVehicle } from './vehicle-store';
 
 type BulkRow = { id: string } & Record<string, unknown>;
 
+/** A row that is only free text gets the brand and model that publishing needs, but no FIPE code. */
+function fillBrandAndModel(
+  catalogue: Catalogue,
+  draft: CreateVehicleRequest,
+): CreateVehicleRequest {
+  if (!draft.version || draft.fipeCode || draft.brand || draft.model) return draft;
+  const [match] = matchVersions(catalogue, { type: draft.type, q: draft.version }, 1);
+  return match ? { ...draft, brand: match.brand, model: match.model } : draft;
+}
+
 async function createFromRows(
   context: ServiceContext,
   transaction: Transaction,
   owner: UserRow,
   rows: BulkRow[],
 ): Promise<BulkResult[]> {
+  const catalogue = await getCatalogue(context, transaction);
   const refusals: BulkResult[] = [];
   const draftsById = new Map<string, CreateVehicleRequest>();
   for (const row of rows) {
     const { data, error } = createVehicleRequestSchema.safeParse(row);
-    if (data) draftsById.set(row.id, data);
+    if (data) draftsById.set(row.id, fillBrandAndModel(catalogue, data));
     else refusals.push({ vehicleId: row.id, error: createSchemaError(error, 'row').toResponse() });
   }
   const results = await createDrafts(context, transaction, owner, [...draftsById.values()]);

@@ -9,12 +9,11 @@ import { syncAdSearch } from '../search/sync-ad-search';
 /** One vehicle's outcome in a batch, where a refusal does not stop the others. */
 export type VehicleResult = VehicleRow | ApiError;
 
-const { id, ownerId, createdAt, isPublic, ...MUTABLE_COLUMNS } = getTableColumns(vehicles);
+/** Makes an upsert overwrite every stored column with the value of the proposed row. */
 const PROPOSED_VALUES = Object.fromEntries(
-  Object.keys(MUTABLE_COLUMNS).map((name) => [
-    name,
-    sql`excluded.${sql.identifier(toSnakeCase(name))}`,
-  ]),
+  Object.entries(getTableColumns(vehicles))
+    .filter(([, column]) => !column.primary && !column.generated)
+    .map(([name]) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]),
 );
 
 export function isVehicle(result: VehicleResult): result is VehicleRow {
@@ -27,20 +26,20 @@ export function unwrapResult([result]: VehicleResult[]): VehicleRow {
   return result;
 }
 
-export function buildActiveAdCondition(userId: string): SQL | undefined {
-  return and(eq(vehicles.ownerId, userId), eq(vehicles.status, 'active'));
+export function buildActiveAdCondition(ownerId: string): SQL | undefined {
+  return and(eq(vehicles.ownerId, ownerId), eq(vehicles.status, 'active'));
 }
 
 /** Answers in the order of `vehicleIds`. Another owner's vehicle is reported like a missing one. */
 export async function findOwnVehicles(
   executor: Executor,
-  userId: string,
+  ownerId: string,
   vehicleIds: string[],
 ): Promise<VehicleResult[]> {
   const rows = await executor
     .select()
     .from(vehicles)
-    .where(and(eq(vehicles.ownerId, userId), inArray(vehicles.id, vehicleIds)));
+    .where(and(eq(vehicles.ownerId, ownerId), inArray(vehicles.id, vehicleIds)));
   const rowsById = indexById(rows);
   return vehicleIds.map(
     (vehicleId) => rowsById.get(vehicleId) ?? createNotFoundError('vehicle', vehicleId),
@@ -49,10 +48,10 @@ export async function findOwnVehicles(
 
 export async function getOwnVehicle(
   executor: Executor,
-  userId: string,
+  ownerId: string,
   vehicleId: string,
 ): Promise<VehicleRow> {
-  return unwrapResult(await findOwnVehicles(executor, userId, [vehicleId]));
+  return unwrapResult(await findOwnVehicles(executor, ownerId, [vehicleId]));
 }
 
 export function indexById<Row extends { id: string }>(rows: Row[]): Map<string, Row> {
@@ -77,16 +76,16 @@ export async function saveVehicles(
 }
 
 /**
- * Deletes the user's vehicles, or those of them in `vehicleIds`, and returns the deleted ids. The
- * caller holds the user's lock and calls `purgeDetachedPhotos` after the commit.
+ * Deletes the owner's vehicles, or those of them in `vehicleIds`, and returns the deleted ids. The
+ * caller holds the owner's lock and calls `purgeDetachedPhotos` after the commit.
  */
 export async function deleteVehicleRows(
   transaction: Transaction,
-  userId: string,
+  ownerId: string,
   vehicleIds?: string[],
 ): Promise<Set<string>> {
   const isSelected = and(
-    eq(vehicles.ownerId, userId),
+    eq(vehicles.ownerId, ownerId),
     vehicleIds && inArray(vehicles.id, vehicleIds),
   );
   const deletedRows = await transaction
