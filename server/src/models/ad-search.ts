@@ -100,3 +100,8 @@ export const repricingRequests = pgTable('repricing_requests', {
   lastVehicleId: uuid(),
 });
 export type RepricingRequestRow = typeof repricingRequests.$inferSelect;
+
+/** A trigger changes this set of ids with every write to the reference values. */
+export const referenceRevisions = pgTable('reference_revisions', {
+  id: uuid().primaryKey().defaultRandom(),
+});

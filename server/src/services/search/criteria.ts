@@ -46,8 +46,16 @@ export function hasNameFilter({ q, brand, model }: SearchQuery): boolean {
   return Boolean(q || brand || model);
 }
 
-/** Resolves the text, brand and model. A year in the text narrows the year filter. */
-export function resolveNameFilters(
+function listModelIds(index: WordIndex, titleBitmap: Bitmap, type?: VehicleType): Set<number> {
+  const modelIds = new Set<number>();
+  for (const titleId of listBits(titleBitmap)) {
+    const model = index.modelsByTitleId[titleId];
+    if (model?.id && model.type === (type ?? model.type)) modelIds.add(model.id);
+  }
+  return modelIds;
+}
+
+export function resolveCriteria(
   index: WordIndex,
   query: SearchQuery,
   maxModelYear: number,
@@ -57,33 +65,24 @@ export function resolveNameFilters(
     : { terms: [], modelYears: [] };
   if (query.brand) terms.push(index.findExact(getBrandWord(query.brand)));
   if (query.model) terms.push(index.findExact(getModelWord(query.model)));
+  const titleBitmap = terms.length > 0 ? intersectTerms(index, 'titleIds', terms) : undefined;
 
-  const criteria: Criteria = {};
+  let { yearMin, yearMax } = query;
   if (modelYears.length > 0) {
-    criteria.yearMin = Math.max(Math.min(...modelYears), query.yearMin ?? 0);
-    criteria.yearMax = Math.min(Math.max(...modelYears), query.yearMax ?? Infinity);
+    yearMin = Math.max(Math.min(...modelYears), yearMin ?? 0);
+    yearMax = Math.min(Math.max(...modelYears), yearMax ?? Infinity);
   }
-  if (terms.length > 0) {
-    criteria.titleBitmap = intersectTerms(index, 'titleIds', terms);
-    criteria.modelIds = new Set();
-    for (const titleId of listBits(criteria.titleBitmap)) {
-      const modelId = index.modelsByTitleId[titleId]?.id;
-      if (modelId !== undefined) criteria.modelIds.add(modelId);
-    }
-  }
-  return criteria;
-}
-
-export function resolveColumnFilters(query: SearchQuery): Criteria {
   return {
     type: query.type,
     fuel: query.fuel,
-    yearMin: query.yearMin,
-    yearMax: query.yearMax,
+    yearMin,
+    yearMax,
     priceMinCentavos: query.priceMin && toCentavos(query.priceMin),
     priceMaxCentavos: query.priceMax && toCentavos(query.priceMax),
     kmMax: query.kmMax,
     differencePercentMax: query.belowFipeOnly ? BELOW_THRESHOLD_PERCENT : undefined,
     cityIds: resolveCityIds(query),
+    titleBitmap,
+    modelIds: titleBitmap && listModelIds(index, titleBitmap, query.type),
   };
 }

@@ -1,6 +1,6 @@
 import pg from 'pg';
 import type { ServiceContext } from '../context';
-import type { SearchRow, Statement } from './search-statement';
+import type { SearchResult, Statement } from './search-statement';
 
 const POOL_SIZE = 8;
 /** Bounds the plans that each connection keeps; rarer statements are planned at each use. */
@@ -18,15 +18,13 @@ const PLANNER_SETTINGS = [
 ];
 
 export interface SearchPool {
-  runStatement(statement: Statement): Promise<SearchRow[]>;
+  runStatement(statement: Statement): Promise<SearchResult>;
   close(): Promise<void>;
 }
 
 /** Connections of search's own, to the same database: planner settings belong to a session. */
 export function createSearchPool({ database, logger }: ServiceContext): SearchPool {
   const { options } = database.$client;
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.INT8, Number);
   const pool = new pg.Pool({
     ...options,
     // The pool hides this option from enumeration.
@@ -34,7 +32,6 @@ export function createSearchPool({ database, logger }: ServiceContext): SearchPo
     options: [options.options ?? '', ...PLANNER_SETTINGS].join(' -c '),
     max: POOL_SIZE,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,
-    types,
   });
   pool.on('error', (error) => logger.warn({ err: error }, 'Search connection failed'));
 
@@ -44,7 +41,8 @@ export function createSearchPool({ database, logger }: ServiceContext): SearchPo
       if (namesByText.size < MAX_PREPARED_STATEMENT_COUNT && !namesByText.has(text)) {
         namesByText.set(text, `search_ads_${namesByText.size}`);
       }
-      return (await pool.query<SearchRow>({ name: namesByText.get(text), text, values })).rows;
+      const { rows } = await pool.query({ name: namesByText.get(text), text, values });
+      return rows[0];
     },
     close: () => pool.end(),
   };

@@ -4,11 +4,13 @@ import { adSearch } from '../../models/ad-search';
 import { AD_SUMMARY_COLUMNS, type AdSummaryRow } from '../vehicles/ad-summaries';
 import { PAGE_SIZE, type AccessPath } from './access-path';
 import type { Criteria } from './criteria';
+import { REVISIONS_SQL } from './revisions';
 import { SORT_ORDERS } from './sort-orders';
 
-export interface SearchRow extends AdSummaryRow {
-  /** The ad's value of each sort column, as JSON. */
-  sortKey: string;
+export interface SearchResult {
+  /** `sortKey` has the ad's value of each sort column. */
+  rows: (AdSummaryRow & { sortKey: unknown[] })[];
+  revisions: Revisions;
 }
 
 export interface Statement {
@@ -32,6 +34,11 @@ const COMPARISONS = Object.entries({
 const SUMMARY_COLUMNS = Object.entries(AD_SUMMARY_COLUMNS)
   .map(([field, column]) => `vehicles.${toSnakeCase(column.name)} as "${field}"`)
   .join();
+
+const NO_MATCH_STATEMENT = {
+  text: `select '[]'::json as rows, ${REVISIONS_SQL} as revisions`,
+  values: [],
+};
 
 function buildOrderBy(sort: SearchSort): string {
   const { columns, direction } = SORT_ORDERS[sort];
@@ -69,6 +76,7 @@ export function buildSearchStatement(
   cursorKey: unknown[] | undefined,
   path: AccessPath,
 ): Statement {
+  if (criteria.modelIds?.size === 0 || criteria.cityIds?.size === 0) return NO_MATCH_STATEMENT;
   const values: unknown[] = [];
   const bind: Bind = (value) => `$${values.push(value)}`;
   const sortColumns = SORT_ORDERS[sort].columns.join();
@@ -86,16 +94,17 @@ export function buildSearchStatement(
     conditions.push(`${toSnakeCase(path.keyField)} = keys.key`);
   }
   const text = `
-    select ${SUMMARY_COLUMNS}, json_build_array(${sortColumns})::text as "sortKey"
-    from (
-      select ads.* from ${keySource} (
-        select ${sortColumns} from ad_search as ads
-        where ${conditions.join(' and ') || 'true'}
-        ${buildOrderBy(path.indexOrder)} ${path.indexOrder === sort ? limit : ''}
+    select coalesce(json_agg(page), '[]') as rows, ${REVISIONS_SQL} as revisions from (
+      select ${SUMMARY_COLUMNS}, json_build_array(${sortColumns}) as "sortKey" from (
+        select ads.* from ${keySource} (
+          select ${sortColumns} from ad_search as ads
+          where ${conditions.join(' and ') || 'true'}
+          ${buildOrderBy(path.indexOrder)} ${path.indexOrder === sort ? limit : ''}
+        ) as ads
+        ${buildOrderBy(sort)} ${limit}
       ) as ads
-      ${buildOrderBy(sort)} ${limit}
-    ) as ads
-    join vehicles on vehicles.id = ads.vehicle_id
-    ${buildOrderBy(sort)}`;
+      join vehicles on vehicles.id = ads.vehicle_id
+      ${buildOrderBy(sort)}
+    ) as page`;
   return { text, values };
 }

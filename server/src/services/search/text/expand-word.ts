@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import type { Term, WordEntry, WordIndex } from './word-index';
+import { getLetterMask } from './words';
 
 /** Shorter words are trim codes, where one letter makes another version: LT, LTZ, XEi, XLi. */
 const MIN_INEXACT_LENGTH = 4;
@@ -22,14 +23,21 @@ function listTranspositions(word: string): string[] {
   );
 }
 
+function hasMoreBitsThan(mask: number, bitCount: number): boolean {
+  return mask !== 0 && (bitCount === 0 || hasMoreBitsThan(mask & (mask - 1), bitCount - 1));
+}
+
 /** Returns the entries one edit away, or two where no catalogued word is nearer. */
 export function findNearSpellings(index: WordIndex, word: string): Term {
   if (word.length < MIN_INEXACT_LENGTH || /\d/.test(word)) return [];
   const maxDistance = word.length < MIN_TWO_EDIT_LENGTH ? 1 : 2;
   const nearest = listTranspositions(word).flatMap((variant) => index.findExact(variant));
   const farther: Term = [];
+  const letterMask = getLetterMask(word);
   for (let length = word.length - maxDistance; length <= word.length + maxDistance; length++) {
     for (const entry of index.alphabeticEntriesByLength.get(length) ?? []) {
+      // Each letter that `word` lacks takes an edit, which rules out most entries cheaply.
+      if (hasMoreBitsThan(entry.letterMask & ~letterMask, maxDistance)) continue;
       const editCount = distance(word, entry.word);
       if (editCount <= maxDistance) (editCount > 1 ? farther : nearest).push(entry);
     }

@@ -1,9 +1,17 @@
-import type { CatalogueVersion } from '@tabelou/contract';
+import type { CatalogueVersion, VehicleType } from '@tabelou/contract';
 import type { AdTitleRow } from '../../../models/ad-search';
-import { getBrandKey, getNameKey, listNameWords, listVersionWords, splitText } from './words';
+import {
+  getBrandKey,
+  getLetterMask,
+  getNameKey,
+  listNameWords,
+  listVersionWords,
+  splitText,
+} from './words';
 
 export interface WordEntry {
   word: string;
+  letterMask: number;
   /** Whether the catalogue has the word in a brand or model name. */
   isName: boolean;
   /** Positions in the catalogue; empty for a word that only sellers typed. */
@@ -15,6 +23,7 @@ export interface WordEntry {
 export type Term = WordEntry[];
 
 interface IndexedModel {
+  type: VehicleType;
   key: string;
   entries: WordEntry[];
   /** The `ad_search.model_id` of its ads, once that title is loaded. */
@@ -93,13 +102,13 @@ export class WordIndex {
     const words = [...filterWords, ...listNameWords(type, brand, model)];
     const entries = words.map((word) => this.addWord(word));
     for (const entry of entries) entry.isName ||= isCatalogued;
-    return { key: getNameKey(model), entries };
+    return { type, key: getNameKey(model), entries };
   }
 
   private addWord(word: string): WordEntry {
     let entry = this.entriesByWord.get(word);
     if (entry) return entry;
-    entry = { word, isName: false, versionIds: [], titleIds: [] };
+    entry = { word, letterMask: getLetterMask(word), isName: false, versionIds: [], titleIds: [] };
     this.entriesByWord.set(word, entry);
     appendEntry(this.entriesByInitial, word.charAt(0), entry);
     if (/^\p{L}+$/u.test(word)) appendEntry(this.alphabeticEntriesByLength, word.length, entry);

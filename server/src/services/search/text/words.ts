@@ -27,6 +27,11 @@ function listTokenRuns(tokens: string[]): string[] {
   });
 }
 
+/** Has one bit for each distinct letter of `word`. */
+export function getLetterMask(word: string): number {
+  return [...word].reduce((mask, letter) => mask | (1 << (letter.charCodeAt(0) % 32)), 0);
+}
+
 /** Equal for spellings that differ in case, accents, spaces or punctuation. */
 export function getNameKey(name: string): string {
   return splitText(name).flat().join('');
