@@ -5,7 +5,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/__tests__/**', 'e2e/**'];
-const APP_FILES = ['mobile/**/*.{js,ts,tsx}', 'dev/mobile/**/*.{js,ts,tsx}'];
+const APP_FILES = ['mobile/**/*.{js,ts,tsx}', 'dev/{mobile,browser}/**/*.{js,ts,tsx}'];
 
 export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', '.dev', '**/android', '**/ios', '**/test-results']),
