@@ -3,13 +3,15 @@ import { adSearch, adTitles } from '../../models/ad-search';
 import { normalizeBrandName } from './brand-names';
 import type { DealerStock } from './dealer-stock';
 
-/** A brand counts per vehicle type: a dealer of Honda cars is not offered Honda motorcycles. */
-export const AD_BRAND_KEY = sql<string>`concat(${adTitles.type}, ':', ${adTitles.brand})`;
+export const TITLED_ADS = sql`${adSearch} join ${adTitles} on ${adTitles.id} = ${adSearch.titleId}`;
 
-export function getStockBrandKeys({ activeVehicles }: DealerStock): Set<string> {
-  return new Set(
+/** Selects rows of `TITLED_ADS`. A brand counts per vehicle type: Honda cars, not Honda motorcycles. */
+export function buildOpportunityCondition({ settings, activeVehicles }: DealerStock): SQL {
+  const brandKeys = new Set(
     activeVehicles.map(({ type, brand }) => `${type}:${normalizeBrandName(brand ?? '')}`),
   );
+  return sql`${adSearch.differencePercent} <= ${-settings.opportunityPct}
+    and concat(${adTitles.type}, ':', ${adTitles.brand}) = any(${sql.param([...brandKeys])})`;
 }
 
 /** Whether the alert's condition holds now, whatever its stored state. */
@@ -22,10 +24,8 @@ export function buildAlertCondition(
   return sql`case ${alert.kind}
     when 'idle' then ${alert.vehicleId} = any(${sql.param(idleVehicleIds)})
     else (
-      select ${adSearch.differencePercent} <= ${-stock.settings.opportunityPct}
-        and ${AD_BRAND_KEY} = any(${sql.param([...getStockBrandKeys(stock)])})
-      from ${adSearch} join ${adTitles} on ${adTitles.id} = ${adSearch.modelId}
-      where ${adSearch.vehicleId} = ${alert.vehicleId}
+      select ${buildOpportunityCondition(stock)}
+      from ${TITLED_ADS} where ${adSearch.vehicleId} = ${alert.vehicleId}
     ) is true
   end`;
 }

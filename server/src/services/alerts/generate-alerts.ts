@@ -1,23 +1,16 @@
 import { getBusinessDate } from '@tabelou/contract';
-import { and, eq, ne } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../core/database';
-import { alerts, opportunityQuotas } from '../../models/alerts';
+import { opportunityQuotas } from '../../models/alerts';
 import { users } from '../../models/users';
 import type { ServiceContext } from '../context';
 import { buildPaidPlanCondition } from '../plans/paid-plan';
 import { buildPushMessage, type AlertCounts } from './alert-messages';
 import { raiseAlerts, resolveAlerts } from './alert-transitions';
 import { getDealerStock, type DealerStock } from './dealer-stock';
-import { loadCandidates, selectOpportunities, type CandidatesByCity } from './opportunities';
+import { findOpportunities } from './opportunities';
 
 const DAILY_OPPORTUNITY_LIMIT = 20;
-
-interface DealerRun {
-  stock: DealerStock;
-  profileCityId: number | null;
-  candidatesByCity: CandidatesByCity;
-  now: Date;
-}
 
 interface DealerResult {
   raisedCounts: AlertCounts;
@@ -28,7 +21,9 @@ interface DealerResult {
 
 async function raiseOpportunityAlerts(
   transaction: Transaction,
-  { stock, profileCityId, candidatesByCity, now }: DealerRun,
+  stock: DealerStock,
+  profileCityId: number | null,
+  now: Date,
 ): Promise<number> {
   const { userId } = stock;
   const businessDate = getBusinessDate(now);
@@ -41,13 +36,7 @@ async function raiseOpportunityAlerts(
   const originCityId = profileCityId ?? stock.activeVehicles[0]?.cityId;
   if (limit <= 0 || !originCityId) return 0;
 
-  const alertedRows = await transaction
-    .select({ vehicleId: alerts.vehicleId })
-    .from(alerts)
-    .where(and(eq(alerts.userId, userId), ne(alerts.state, 'resolved')));
-  const alertedVehicleIds = alertedRows.map((row) => row.vehicleId);
-  const query = { stock, originCityId, alertedVehicleIds, limit };
-  const vehicleIds = selectOpportunities(candidatesByCity, query);
+  const vehicleIds = await findOpportunities(transaction, stock, originCityId, limit);
   const newCount = await raiseAlerts(transaction, stock, { kind: 'opportunity', vehicleIds, now });
   const usage = { businessDate, raisedCount: usedCount + newCount };
   await transaction
@@ -58,11 +47,7 @@ async function raiseOpportunityAlerts(
 }
 
 /** Returns null when the account was deleted during the run. */
-function updateDealerAlerts(
-  context: ServiceContext,
-  userId: string,
-  candidatesByCity: CandidatesByCity,
-): Promise<DealerResult | null> {
+function updateDealerAlerts(context: ServiceContext, userId: string): Promise<DealerResult | null> {
   return context.database.transaction(async (transaction) => {
     // The row lock serializes concurrent runs, so that they share one daily quota and send one push.
     const [user] = await transaction
@@ -74,8 +59,8 @@ function updateDealerAlerts(
     const now = context.getNow();
     const stock = await getDealerStock(context, userId, transaction);
     const resolvedCount = await resolveAlerts(transaction, stock);
-    const run = { stock, profileCityId: user.cityId, candidatesByCity, now };
-    const opportunity = await raiseOpportunityAlerts(transaction, run);
+    const opportunity = await raiseOpportunityAlerts(transaction, stock, user.cityId, now);
+    // The list is newest first, so idle alerts raised last come before the opportunities.
     const vehicleIds = stock.idleVehicles.map(({ id }) => id);
     const idle = await raiseAlerts(transaction, stock, { kind: 'idle', vehicleIds, now });
     const pushToken = stock.settings.pushEnabled ? user.pushToken : null;
@@ -104,10 +89,9 @@ export async function generateAlerts(context: ServiceContext): Promise<Record<st
     .select({ id: users.id })
     .from(users)
     .where(buildPaidPlanCondition(context.getNow()));
-  const candidatesByCity = await loadCandidates(context);
   const totals = { idleCount: 0, opportunityCount: 0, resolvedCount: 0, pushCount: 0 };
   for (const { id } of dealers) {
-    const result = await updateDealerAlerts(context, id, candidatesByCity);
+    const result = await updateDealerAlerts(context, id);
     if (!result) continue;
     totals.idleCount += result.raisedCounts.idle;
     totals.opportunityCount += result.raisedCounts.opportunity;

@@ -18,18 +18,19 @@ function summarizeProfit(groups: SalesGroup[]): { profit: number; soldCount: num
   return { profit: toReais(profitCentavos), soldCount: costedSaleCount };
 }
 
-/** Prefers the catalogue's spelling, but never shows one that no vehicle has. */
-function selectBrandLabel(normalizedName: string | null, groups: SalesGroup[]): string {
-  const group = groups.find(({ brand }) => brand === normalizedName) ?? groups[0];
-  return group?.brand ?? MISSING_BRAND_LABEL;
+/** Merges a brand's typed spellings, under the catalogue's spelling if any vehicle has it. */
+function groupByBrand(groups: SalesGroup[]): [string, SalesGroup[]][] {
+  const groupsBySpelling = groupBy(groups, ({ brand }) => brand ?? MISSING_BRAND_LABEL);
+  const spellingsByName = groupBy([...groupsBySpelling.keys()].sort(), normalizeBrandName);
+  return [...spellingsByName].map(([name, spellings]) => [
+    spellings.includes(name) ? name : (spellings[0] as string),
+    spellings.flatMap((spelling) => groupsBySpelling.get(spelling) ?? []),
+  ]);
 }
 
 function buildProfitByBrand(groups: SalesGroup[]): Report['profitByBrand'] {
-  return [...groupBy(groups, ({ brand }) => brand && normalizeBrandName(brand))]
-    .map(([name, brandGroups]) => ({
-      brand: selectBrandLabel(name, brandGroups),
-      ...summarizeProfit(brandGroups),
-    }))
+  return groupByBrand(groups)
+    .map(([brand, brandGroups]) => ({ brand, ...summarizeProfit(brandGroups) }))
     .filter(({ soldCount }) => soldCount > 0)
     .sort(
       (first, second) =>
