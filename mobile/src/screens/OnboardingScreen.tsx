@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ProfileForm } from '@/components/account/ProfileForm';
+import type { UserScreenProps } from '@/components/account/requireUser';
+import { Screen } from '@/components/ui/Screen';
+import { navigateBack } from '@/services/navigation';
+import { signOut } from '@/services/session';
+
+export function OnboardingScreen({ user }: UserScreenProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      title={t('profile.onboardingTitle')}
+      subtitle={t('profile.onboardingSubtitle')}
+      onBack={() => signOut().then(navigateBack)}
+    >
+      <ProfileForm user={user} submitLabel={t('common.continue')} />
+    </Screen>
+  );
+}
