@@ -1,0 +1,4 @@
+import { requireUser } from '@/components/account/requireUser';
+import { AlertSettingsScreen } from '@/screens/AlertSettingsScreen';
+
+export default requireUser(AlertSettingsScreen);

@@ -1,0 +1,4 @@
+import { requireUser } from '@/components/account/requireUser';
+import { AlertsScreen } from '@/screens/AlertsScreen';
+
+export default requireUser(AlertsScreen);

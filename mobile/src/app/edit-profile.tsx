@@ -1,0 +1,4 @@
+import { requireUser } from '@/components/account/requireUser';
+import { EditProfileScreen } from '@/screens/EditProfileScreen';
+
+export default requireUser(EditProfileScreen);

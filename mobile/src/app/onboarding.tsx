@@ -1,0 +1,4 @@
+import { requireUser } from '@/components/account/requireUser';
+import { OnboardingScreen } from '@/screens/OnboardingScreen';
+
+export default requireUser(OnboardingScreen);

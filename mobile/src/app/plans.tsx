@@ -1,0 +1,4 @@
+import { requireUser } from '@/components/account/requireUser';
+import { PlansScreen } from '@/screens/PlansScreen';
+
+export default requireUser(PlansScreen);

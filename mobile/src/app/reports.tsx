@@ -1,0 +1,4 @@
+import { requireUser } from '@/components/account/requireUser';
+import { ReportsScreen } from '@/screens/ReportsScreen';
+
+export default requireUser(ReportsScreen);
