@@ -1,0 +1,4 @@
+import 'tsx/cjs';
+import { createDevConfig } from './create-dev-config';
+
+export default createDevConfig();

@@ -1,0 +1,1 @@
+module.exports = require('@tabelou/mobile/create-metro-config')(__dirname);
