@@ -7,13 +7,13 @@ import os from 'node:os';
 import path from 'node:path';
 import { CreateBucketCommand, ListObjectsV2Command, S3Client } from '@aws-sdk/client-s3';
 import { createPhotoStorage, type S3Config } from '@tabelou/server/adapters/photos/photo-storage';
+import { ConstantBackoff, handleAll, retry } from 'cockatiel';
 import getPort from 'get-port';
-import { vi } from 'vitest';
 import which from 'which';
 import type { Certificate } from '../tls/certificates';
 
 const HOST = '127.0.0.1';
-const START_POLLING = { timeout: 120_000, interval: 500 };
+const startupRetry = retry(handleAll, { maxAttempts: 200, backoff: new ConstantBackoff(500) });
 
 export interface SeaweedFs {
   s3: S3Config;
@@ -78,14 +78,13 @@ export async function startSeaweedFs(
   }
 
   try {
-    await vi.waitFor(
-      () => client.send(new CreateBucketCommand({ Bucket: s3.bucket })),
-      START_POLLING,
-    );
-    // The gateway answers before the volume server has joined the cluster.
+    await startupRetry.execute(() => client.send(new CreateBucketCommand({ Bucket: s3.bucket })));
+    // A new master admits one write and then holds the next until it has created its volumes.
     const storage = createPhotoStorage({ s3 });
-    await vi.waitFor(() => storage.writeFile('probe', Buffer.from('probe')), START_POLLING);
-    await storage.deleteFile('probe');
+    for (const fileName of ['probe-1', 'probe-2']) {
+      await startupRetry.execute(() => storage.writeFile(fileName, Buffer.from(fileName)));
+      await storage.deleteFile(fileName);
+    }
   } catch (error) {
     await close();
     throw error;
