@@ -23,6 +23,8 @@ const HEADERS = {
 const REQUEST_TIMEOUT_MS = 15_000;
 /** RFC 9309 requires crawlers to parse at least 500 KiB. */
 const MAX_ROBOTS_BYTES = 512 * 1024;
+/** Matching is synchronous and takes up to one step per pair of robots.txt and URL characters. */
+const MAX_MATCH_STEP_COUNT = 100_000_000;
 
 const ERROR_CODES: Record<HttpsErrorReason, ImportErrorCode> = {
   insecure_url: 'address_not_allowed',
@@ -35,7 +37,10 @@ const ERROR_CODES: Record<HttpsErrorReason, ImportErrorCode> = {
   aborted: 'timed_out',
 };
 
-type RobotsRules = ReturnType<typeof robotsParser>;
+interface RobotsRules {
+  parser: ReturnType<typeof robotsParser>;
+  textLength: number;
+}
 
 interface PageFetcherOptions extends Omit<HttpsClientOptions, 'publicAddressesOnly'> {
   timeoutMs?: number;
@@ -62,17 +67,19 @@ export function createPageFetcher({
         maxBytes: MAX_PAGE_BYTES,
       });
       if (status >= 500) throw createStatusError(robotsUrl, status);
-      return robotsParser(
-        robotsUrl,
-        status < 300 ? body.toString('utf8', 0, MAX_ROBOTS_BYTES) : '',
-      );
+      const text = status < 300 ? body.toString('utf8', 0, MAX_ROBOTS_BYTES) : '';
+      return { parser: robotsParser(robotsUrl, text), textLength: text.length };
     }
 
     async function assertAllowed(url: string): Promise<void> {
       const { href: robotsUrl, host } = new URL('/robots.txt', url);
       const rules = rulesByUrl.get(robotsUrl) ?? fetchRules(robotsUrl);
       rulesByUrl.set(robotsUrl, rules);
-      if (!(await rules).isAllowed(url, ROBOT_NAME)) {
+      const { parser, textLength } = await rules;
+      if (textLength * url.length > MAX_MATCH_STEP_COUNT) {
+        throw new ImportError('page_too_large', `robots.txt of ${host} is too long for this URL.`);
+      }
+      if (!parser.isAllowed(url, ROBOT_NAME)) {
         throw new ImportError('blocked_by_robots', `robots.txt of ${host} disallows the path.`);
       }
     }

@@ -84,6 +84,12 @@ describe('robots.txt', () => {
     expect(requestedPaths).toEqual(['/robots.txt', '/']);
   });
 
+  it('is not matched when that would block the server', async () => {
+    routes['/robots.txt'] = (response) =>
+      response.end(`User-agent: *\nAllow: /${'*a'.repeat(200_000)}`);
+    await expectRefusal(`${ORIGIN}/${'a'.repeat(1900)}`, 'page_too_large');
+  });
+
   it('allows nothing while it answers with a server error', async () => {
     routes['/robots.txt'] = (response) => response.writeHead(503).end();
     await expectRefusal(`${ORIGIN}/estoque`, 'site_unreachable');

@@ -65,7 +65,7 @@ function findValue<Value>(
   parseValue: (match: string) => Value | null,
 ): Value | null {
   const segments = text.replace(
-    / ?[\t\n·•|\p{Extended_Pictographic}][\s·•|\ufe0f]*| [-–] (?!\d{4}\b)/gu,
+    / ?[\t\n·•|\p{Extended_Pictographic}]\ufe0f?[\s·•|]*| [-–] (?!\d{4}\b)/gu,
     '\n',
   );
   for (const pattern of patterns) {
