@@ -9,7 +9,7 @@ import { ImportError } from '../page-fetcher';
 import type { PageContent } from './read-page';
 import type { ReadRequest, ReadResponse } from './reader-process';
 
-export interface PageReader {
+interface PageReader {
   readPage(request: ReadRequest, timeoutMs?: number): Promise<PageContent>;
   close(): void;
 }
