@@ -71,6 +71,9 @@ export const vehicles = pgTable(
   },
   (table) => [
     index('vehicles_owner_index').on(table.ownerId, table.status, table.createdAt, table.id),
+    index('vehicles_sale_index')
+      .on(table.ownerId, table.soldAt)
+      .where(sql`${table.soldAt} is not null`),
     uniqueIndex('vehicles_source_index')
       .on(table.ownerId, table.sourceKey)
       .where(sql`${table.sourceKey} is not null`),
