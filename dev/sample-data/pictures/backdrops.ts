@@ -57,7 +57,7 @@ function drawTree(x: number, y: number, fill: string): string {
     const cluster = getEllipsePath(x + offsetX, y + offsetY, 46, 38);
     return fillPath(cluster, fill) + fillPath(cluster, WHITE, 0.16 - offsetY / 420);
   });
-  return strokePath(`M${x} ${HORIZON_Y}V${y}`, '#b3a595', 14) + crown;
+  return strokePath(`M${x} ${HORIZON_Y - 20}V${y}`, '#b3a595', 14) + crown;
 }
 
 const CLOUDS = drawGlow(260, 190, 300, 60) + drawGlow(900, 130, 340, 56);
