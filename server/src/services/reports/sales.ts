@@ -3,7 +3,7 @@ import { and, between, count, eq, sql } from 'drizzle-orm';
 import { vehicles } from '../../models/vehicles';
 import type { ServiceContext } from '../context';
 
-export interface SalesTotals {
+interface SalesTotals {
   saleCount: number;
   /** Sales with a purchase cost. Only they have a profit. */
   costedSaleCount: number;
