@@ -5,8 +5,14 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { Agent } from 'node:https';
 import os from 'node:os';
 import path from 'node:path';
-import { CreateBucketCommand, ListObjectsV2Command, S3Client } from '@aws-sdk/client-s3';
-import { createPhotoStorage, type S3Config } from '@tabelou/server/adapters/photos/photo-storage';
+import {
+  CreateBucketCommand,
+  DeleteObjectCommand,
+  ListObjectsV2Command,
+  PutObjectCommand,
+  S3Client,
+} from '@aws-sdk/client-s3';
+import type { S3Config } from '@tabelou/server/adapters/photos/photo-storage';
 import { ConstantBackoff, handleAll, retry } from 'cockatiel';
 import getPort from 'get-port';
 import which from 'which';
@@ -80,10 +86,10 @@ export async function startSeaweedFs(
   try {
     await startupRetry.execute(() => client.send(new CreateBucketCommand({ Bucket: s3.bucket })));
     // A new master admits one write and then holds the next until it has created its volumes.
-    const storage = createPhotoStorage({ s3 });
-    for (const fileName of ['probe-1', 'probe-2']) {
-      await startupRetry.execute(() => storage.writeFile(fileName, Buffer.from(fileName)));
-      await storage.deleteFile(fileName);
+    for (const Key of ['probe-1', 'probe-2']) {
+      const object = { Bucket: s3.bucket, Key };
+      await startupRetry.execute(() => client.send(new PutObjectCommand({ ...object, Body: Key })));
+      await client.send(new DeleteObjectCommand(object));
     }
   } catch (error) {
     await close();

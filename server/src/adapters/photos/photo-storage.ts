@@ -20,7 +20,10 @@ export type PhotoStorageConfig = { directory: string } | { s3: S3Config };
 const CONNECTION_TIMEOUT_MS = 5000;
 const SOCKET_TIMEOUT_MS = 10_000;
 
-function createS3Driver({ endpoint, region, bucket, ca, ...credentials }: S3Config): S3Driver {
+function createS3Driver(
+  { endpoint, region, bucket, ca, ...credentials }: S3Config,
+  maxAttempts: number,
+): S3Driver {
   if (URL.parse(endpoint)?.protocol !== 'https:') {
     throw new CommandError('S3_ENDPOINT must be an https:// address.');
   }
@@ -29,6 +32,7 @@ function createS3Driver({ endpoint, region, bucket, ca, ...credentials }: S3Conf
     region,
     bucket,
     credentials,
+    maxAttempts,
     forcePathStyle: true,
     visibility: 'private',
     // Objects are private by default, and several stores refuse ACLs and optional checksums.
@@ -44,13 +48,18 @@ function createS3Driver({ endpoint, region, bucket, ca, ...credentials }: S3Conf
   });
 }
 
+function createDriver(config: PhotoStorageConfig, maxAttempts: number): S3Driver | FSDriver {
+  return 's3' in config
+    ? createS3Driver(config.s3, maxAttempts)
+    : new FSDriver({ location: config.directory, visibility: 'private' });
+}
+
 export function createPhotoStorage(config: PhotoStorageConfig): PhotoStorage {
-  const driver =
-    's3' in config
-      ? createS3Driver(config.s3)
-      : new FSDriver({ location: config.directory, visibility: 'private' });
+  const driver = createDriver(config, 3);
+  // A retry would hide a timed-out write, which can still arrive after the file was deleted.
+  const singleAttemptDriver = createDriver(config, 1);
   return {
-    writeFile: (fileName, bytes) => driver.put(fileName, bytes),
+    writeFile: (fileName, bytes) => singleAttemptDriver.put(fileName, bytes),
     readFile: (fileName) => driver.getBytes(fileName),
     deleteFile: (fileName) => driver.delete(fileName),
   };
