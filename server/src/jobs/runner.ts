@@ -12,7 +12,7 @@ const CATCH_UP_PERIOD_MS = 25 * 60 * 60 * 1000;
 const LOCK_TIMEOUT_MS = 30_000;
 const HEARTBEATS_PER_TIMEOUT = 6;
 
-export interface JobRunner {
+interface JobRunner {
   /** Takes no further job and waits for the running ones. */
   stop(): Promise<void>;
 }
