@@ -1,4 +1,4 @@
-import { REPRICING_JOB_NAME, runPendingRepricing } from '../services/search/repricing';
+import { REPRICING_JOB_NAME, runRepricingJob } from '../services/search/repricing';
 import type { Job } from './job';
 
 /** Each request queues this job; the start and the schedule resume the work of a killed process. */
@@ -6,5 +6,5 @@ export const repriceAdsJob: Job = {
   name: REPRICING_JOB_NAME,
   schedule: '*/5 * * * *',
   runsAtStart: true,
-  run: (context) => runPendingRepricing(context),
+  run: runRepricingJob,
 };

@@ -14,6 +14,8 @@ export const searchRouter: Router = async (app, { context }) => {
         querystring: searchQuerySchema,
         response: { 200: createPageSchema(adSummarySchema) },
       },
+      // A summary is built from an allowlist; checking it again took a tenth of a search's CPU time.
+      serializerCompiler: () => JSON.stringify,
     },
     (request) => searchAds(context, resources, request.query),
   );

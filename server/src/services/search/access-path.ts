@@ -7,6 +7,8 @@ import { hasBit } from './text/bitmap';
 export const PAGE_SIZE = 20;
 /** Starting an index scan takes about as long as reading this many of its entries. */
 const SEEK_COST = 150;
+/** Estimating further paths takes longer than a cheaper one could save. */
+const NEGLIGIBLE_COST = 1000;
 
 /** An index of `ad_search`, scanned once for each value in `keys` of its leading column. */
 export interface AccessPath {
@@ -55,23 +57,28 @@ function matchesApartFromPrice(ad: AdSearchRow, criteria: Criteria): boolean {
   );
 }
 
-/** Estimates how many index entries the scan of one key reads, by running it on the sample. */
+/** Runs the scan of one key on the sample, and stops counting its entries at `maxCount`. */
 function estimateEntryCount(
   sample: AdSample,
   { keyField, indexOrder }: AccessPath,
   key: unknown,
   criteria: Criteria,
   sort: SearchSort,
+  maxCount: number,
 ): number {
+  const { priceMinCentavos, priceMaxCentavos = Infinity } = criteria;
   const isByPrice = indexOrder === 'price';
-  const groups = sample.groups[isByPrice ? 'byPrice' : 'random'];
+  const endsAtFullPage = indexOrder === sort;
+  // Matches cluster by price, while in the other orders each one takes as long as the first.
+  const weight = endsAtFullPage && !isByPrice ? Math.min(PAGE_SIZE, sample.scale) : sample.scale;
+  const groups = isByPrice ? sample.groups.byPrice : sample.groups.random;
   let readCount = 0;
   for (const ad of keyField ? (groups[keyField].get(key) ?? []) : sample.ads) {
-    const { priceMinCentavos, priceMaxCentavos } = criteria;
+    if (readCount * weight > maxCount) break;
+    if (isByPrice && ad.askingPriceCentavos > priceMaxCentavos) break;
     const isInPriceRange = isWithin(ad.askingPriceCentavos, priceMinCentavos, priceMaxCentavos);
-    if (indexOrder === sort && isInPriceRange && matchesApartFromPrice(ad, criteria)) {
-      // Matches cluster by price, while in the other orders each one takes as long as the first.
-      return readCount * (isByPrice ? sample.scale : Math.min(PAGE_SIZE, sample.scale));
+    if (endsAtFullPage && isInPriceRange && matchesApartFromPrice(ad, criteria)) {
+      return readCount * weight;
     }
     if (isInPriceRange || !isByPrice) readCount++;
   }
@@ -94,8 +101,9 @@ export function chooseAccessPath(
     let cost = path.keys.length * SEEK_COST;
     for (const key of path.keys) {
       if (cost >= best.cost) break;
-      cost += estimateEntryCount(sample, path, key, criteria, sort);
+      cost += estimateEntryCount(sample, path, key, criteria, sort, best.cost - cost);
     }
+    if (cost <= NEGLIGIBLE_COST) return path;
     if (cost < best.cost) best = { path, cost };
   }
   return best.path;

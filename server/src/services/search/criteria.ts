@@ -5,8 +5,7 @@ import {
   type SearchQuery,
   type VehicleType,
 } from '@tabelou/contract';
-import { groupBy } from '../catalogue/group-by';
-import { findCityIdsWithin, getCity, listCities } from '../cities/cities';
+import { resolveCityIds } from './city-filter';
 import { intersectTerms, listBits, type Bitmap } from './text/bitmap';
 import { parseSearchText } from './text/parse-search-text';
 import { getBrandWord, getModelWord, type WordIndex } from './text/word-index';
@@ -25,21 +24,6 @@ export interface Criteria {
   titleBitmap?: Bitmap;
   /** The models of the titles in `titleBitmap`. */
   modelIds?: Set<number>;
-}
-
-const CITY_IDS_BY_STATE = new Map(
-  [...groupBy(listCities(), (city) => city.state)].map(([state, cities]) => [
-    state,
-    new Set(cities.map((city) => city.id)),
-  ]),
-);
-
-function resolveCityIds({ state, cityId, radiusKm }: SearchQuery): Set<number> | undefined {
-  const stateCityIds = state && CITY_IDS_BY_STATE.get(state);
-  if (cityId === undefined) return stateCityIds;
-  const city = getCity(cityId);
-  const cityIds = radiusKm === undefined ? [cityId] : findCityIdsWithin(city, radiusKm);
-  return new Set(stateCityIds ? cityIds.filter((id) => stateCityIds.has(id)) : cityIds);
 }
 
 export function hasNameFilter({ q, brand, model }: SearchQuery): boolean {

@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import type { Transaction } from '../../core/database';
+import type { Executor, Transaction } from '../../core/database';
 import { enqueueJob } from '../../core/job-queue';
 import { adSearch, repricingRequests } from '../../models/ad-search';
 import type { ServiceContext } from '../context';
@@ -7,7 +7,19 @@ import { lockRepricing, waitForOpenSyncs } from './advisory-locks';
 import { repriceBatch } from './reprice-batch';
 
 export const REPRICING_JOB_NAME = 'reprice-ads';
-const DEFAULT_BATCH_SIZE = 5000;
+/** Bounds how long a batch holds row locks and the event loop. */
+const DEFAULT_BATCH_SIZE = 1000;
+/** A shutdown waits for the running job, so a job takes only a few seconds' worth of batches. */
+const JOB_BATCH_COUNT = 20;
+
+interface RepricingSummary {
+  repricedCount: number;
+}
+
+function enqueueRepricingJob(executor: Executor): Promise<void> {
+  const options = { jobKey: REPRICING_JOB_NAME, queueName: REPRICING_JOB_NAME };
+  return enqueueJob(executor, REPRICING_JOB_NAME, {}, options);
+}
 
 /**
  * Queues the repricing of the ads with the codes in `keys`, or of every ad without `keys`. Call it
@@ -20,12 +32,12 @@ export async function requestRepricing(
   if (keys?.length === 0) return;
   const fipeCodes = keys ? [...new Set(keys.map((key) => key.fipeCode))] : null;
   await transaction.insert(repricingRequests).values({ fipeCodes });
-  await enqueueJob(transaction, REPRICING_JOB_NAME, {}, { jobKey: REPRICING_JOB_NAME });
+  await enqueueRepricingJob(transaction);
 }
 
 /** Commits one batch with its progress. Returns its update count, or null when nothing is pending. */
-function runNextBatch(context: ServiceContext, batchSize: number): Promise<number | null> {
-  return context.database.transaction(async (transaction) => {
+async function runNextBatch(context: ServiceContext, batchSize: number): Promise<number | null> {
+  const batch = await context.database.transaction(async (transaction) => {
     await lockRepricing(transaction);
     const [request] = await transaction
       .select()
@@ -42,24 +54,34 @@ function runNextBatch(context: ServiceContext, batchSize: number): Promise<numbe
     await (result.nextPosition
       ? transaction.update(repricingRequests).set(result.nextPosition).where(isRequest)
       : transaction.delete(repricingRequests).where(isRequest));
-    return result.updatedCount;
+    return { ...result, endsFullPass: !request.fipeCodes && !result.nextPosition };
   });
+  if (batch?.endsFullPass) {
+    // An index-only scan reads the table for every page that was written since its last vacuum.
+    await context.database.execute(sql`vacuum (analyze, parallel 0, truncate false) ${adSearch}`);
+  }
+  return batch?.updatedCount ?? null;
 }
 
-/** Works through the queued requests, from the last batch that any earlier run committed. */
+/**
+ * Works through the queued requests, from the last batch that any earlier run committed. What
+ * remains after `maxBatchCount` batches is left to a new job.
+ */
 export async function runPendingRepricing(
   context: ServiceContext,
   batchSize = DEFAULT_BATCH_SIZE,
-): Promise<{ repricedCount: number }> {
+  maxBatchCount = Infinity,
+): Promise<RepricingSummary> {
   let repricedCount = 0;
-  for (;;) {
+  for (let batchCount = 0; batchCount < maxBatchCount; batchCount++) {
     const updatedCount = await runNextBatch(context, batchSize);
-    if (updatedCount === null) break;
+    if (updatedCount === null) return { repricedCount };
     repricedCount += updatedCount;
   }
-  if (repricedCount >= batchSize) {
-    // Index-only scans read the table for every page that was written since its last vacuum.
-    await context.database.execute(sql`vacuum (analyze) ${adSearch}`);
-  }
+  await enqueueRepricingJob(context.database);
   return { repricedCount };
+}
+
+export function runRepricingJob(context: ServiceContext): Promise<RepricingSummary> {
+  return runPendingRepricing(context, DEFAULT_BATCH_SIZE, JOB_BATCH_COUNT);
 }

@@ -4,7 +4,7 @@ import { adSearch } from '../../models/ad-search';
 import { AD_SUMMARY_COLUMNS, type AdSummaryRow } from '../vehicles/ad-summaries';
 import { PAGE_SIZE, type AccessPath } from './access-path';
 import type { Criteria } from './criteria';
-import { REVISIONS_SQL } from './revisions';
+import { REVISIONS_SQL, type Revisions } from './revisions';
 import { SORT_ORDERS } from './sort-orders';
 
 export interface SearchResult {

@@ -1,4 +1,4 @@
-import { comparePrice, toCentavos } from '@tabelou/contract';
+import { adSummarySchema, comparePrice, toCentavos } from '@tabelou/contract';
 import { importTestTable } from '@tabelou/dev/testing/fipe-tables';
 import { insertUser, insertVehicles } from '@tabelou/dev/testing/insert-rows';
 import { createTestApp } from '@tabelou/dev/testing/test-app';
@@ -198,6 +198,7 @@ it('makes PostgreSQL scan the index of the access path', async () => {
 it('returns the badge and no private field', async () => {
   const items = await searchAllPages(app, { sort: 'price_difference' });
   expect(items[0].priceComparison).toMatchObject({ differencePercent: -29, priceLevel: 'below' });
+  expect(adSummarySchema.array().parse(items)).toEqual(items);
   expect(JSON.stringify(items)).not.toMatch(/ABC1D23|12345\.67|plate|cost|owner|phone/i);
 });
 

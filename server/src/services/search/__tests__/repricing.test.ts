@@ -90,6 +90,14 @@ it('applies a new table to the below-FIPE filter, once across concurrent runs', 
   expect(await runPendingRepricing(context)).toEqual({ repricedCount: 0 });
 });
 
+it('queues a job for the batches beyond the limit of a run', async () => {
+  await importValue(10_000_000);
+  await database.execute(sql`select graphile_worker.remove_job('reprice-ads')`);
+  expect(await runPendingRepricing(context, BATCH_SIZE, 2)).toEqual({ repricedCount: 20 });
+  const { rows } = await database.execute(sql`select task_identifier from graphile_worker.jobs`);
+  expect(rows).toContainEqual({ task_identifier: 'reprice-ads' });
+});
+
 it('applies a refreshed value to the sort', async () => {
   const [fipeCode] = FIPE_CODES;
   await database.transaction(async (transaction) => {
