@@ -31,6 +31,8 @@ const CATALOGUED = {
   onixLt: ['GM - Chevrolet', 'ONIX HATCH LT 1.4 8V 5p'],
   onixLtz: ['GM - Chevrolet', 'ONIX HATCH LTZ 1.4 8V 5p'],
   ecosport: ['Ford', 'EcoSport SE 1.5 12V 4x2 4p'],
+  up: ['VW - VolksWagen', 'up! take 1.0 12V 3p'],
+  s10: ['GM - Chevrolet', 'S10 Pick-Up LS 2.4 CD Mec.'],
   jaguar: ['Jaguar', 'XE 2.0 Turbo'],
 };
 const TYPED = {
@@ -68,6 +70,11 @@ it.each([
   ['corola xei 2020', ['xei2020']],
   ['2020 XEI Corolla', ['xei2020']],
   ['corolla xei 2017/2018', ['xei2018']],
+  ['corolla xei 19/20', ['xei2020']],
+  ['corolla xei 201', ['xei2018']],
+  ['novo gol 5 portas', ['gol']],
+  ['up', ['up']],
+  ['picape cabine dupla manual', ['s10']],
   ['corolla 1,8', ['gli', 'xei2018']],
   ['corlola gli', ['gli']],
   ['corola', ['gli', 'typedCorolla', 'xei2018', 'xei2020']],
@@ -106,7 +113,7 @@ it.each([
 
 it.each([
   [{ brand: 'Volkswagen', model: 'Gol' }, ['gol', 'typedGol']],
-  [{ brand: 'vw' }, ['gol', 'golf', 'polo', 'typedGol']],
+  [{ brand: 'vw' }, ['gol', 'golf', 'polo', 'typedGol', 'up']],
   [{ model: 'HR-V' }, ['hrv', 'typedHrv']],
   [{ brand: 'dkw', model: 'vemaguet' }, ['vemaguet']],
   [{ brand: 'Honda', q: 'fan', type: 'motorcycle', yearMax: 2015 }, ['cg125']],

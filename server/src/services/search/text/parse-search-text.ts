@@ -1,10 +1,18 @@
-import { MIN_MODEL_YEAR } from '@tabelou/contract';
+import {
+  MAX_SEARCH_TEXT_LENGTH,
+  MIN_MODEL_YEAR,
+  normalizeText,
+  parseModelYear,
+} from '@tabelou/contract';
 import { intersectTerms } from './bitmap';
 import { expandWord, findCompletions, findNearSpellings, isCatalogued } from './expand-word';
 import { getModelWord, type Collection, type Term, type WordIndex } from './word-index';
 import { splitText } from './words';
 
-const STOP_WORDS = new Set(['ano', 'modelo', 'usado', 'usada', 'seminovo', 'seminova']);
+const STOP_WORDS = new Set(
+  'ano modelo motors new novo nova usado usada seminovo seminova'.split(' '),
+);
+const YEAR_PAIR_PATTERN = /\b\d{2,4}\/\d{2,4}\b/g;
 
 interface ParsedText {
   terms: Term[];
@@ -57,28 +65,48 @@ function widenTerms(index: WordIndex, words: ParsedWord[]): Term[] {
   ]);
 }
 
-/** Returns the terms that a title must all match, and the model years that `text` names. */
+function parseNameParts(index: WordIndex, parts: string[][]): Term[] {
+  const words = joinSplitNames(index, parts).flatMap((tokens) => parsePart(index, tokens));
+  const terms = words.map(({ term }) => term);
+  return terms.length < 2 || hasMatch(index, 'versionIds', terms)
+    ? terms
+    : widenTerms(index, words);
+}
+
+function hasAnyMatch(index: WordIndex, terms: Term[]): boolean {
+  return hasMatch(index, 'versionIds', terms) || hasMatch(index, 'titleIds', terms);
+}
+
+function splitSearchText(text: string): string[][] {
+  // Normalization expands some characters into many, so the length limit is applied again.
+  const normalized = normalizeText(text).slice(0, MAX_SEARCH_TEXT_LENGTH);
+  return splitText(
+    normalized.replace(YEAR_PAIR_PATTERN, (pair) => String(parseModelYear(pair).value ?? pair)),
+  );
+}
+
+/** Returns the terms that a title must all match, and the model years that `text` spans. */
 export function parseSearchText(index: WordIndex, text: string, maxModelYear: number): ParsedText {
   const isYear = (token: string): boolean =>
     Number(token) >= MIN_MODEL_YEAR && Number(token) <= maxModelYear;
-  const allParts = splitText(text);
+  const allParts = splitSearchText(text);
   if (allParts.length === 0) return { terms: [[]], modelYears: [] };
   const parts = allParts.filter((tokens) => !STOP_WORDS.has(tokens.join('')));
   const nameParts = parts.filter((tokens) => !tokens.every(isYear));
-  const words = joinSplitNames(index, nameParts).flatMap((tokens) => parsePart(index, tokens));
-  let terms = words.map(({ term }) => term);
-  if (terms.length > 1 && !hasMatch(index, 'versionIds', terms)) terms = widenTerms(index, words);
+  let terms = parseNameParts(index, nameParts);
 
   const modelYears: number[] = [];
+  const decade = `${nameParts.at(-1)?.join(' ')}0`;
+  if (isYear(decade) && !hasAnyMatch(index, terms)) {
+    // The last word of "gol 201" is a half-typed year.
+    terms = parseNameParts(index, nameParts.slice(0, -1));
+    modelYears.push(Number(decade), Number(decade) + 9);
+  }
   for (const year of parts.filter((tokens) => tokens.every(isYear)).flat()) {
     // The number names a model in "peugeot 2008" and a year in "peugeot 207 2008".
     const modelTerm = index.findExact(getModelWord(year));
     const termsWithModel = [modelTerm, ...terms];
-    const isModel =
-      modelTerm.length > 0 &&
-      (hasMatch(index, 'versionIds', termsWithModel) ||
-        hasMatch(index, 'titleIds', termsWithModel));
-    if (isModel) terms = termsWithModel;
+    if (modelTerm.length > 0 && hasAnyMatch(index, termsWithModel)) terms = termsWithModel;
     else modelYears.push(Number(year));
   }
   return { terms, modelYears };

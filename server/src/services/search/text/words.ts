@@ -11,9 +11,17 @@ const TYPE_WORDS: Record<VehicleType, string> = {
   truck: 'caminhao',
 };
 
+/** What people write, and how FIPE does. "Pick-Up" is one word, so that "up" finds no pick-up. */
+const SYNONYMS: [RegExp, string][] = [
+  [/\bp(ic?k)?[ .-]+up\b|\bpicape\b/g, 'pickup'],
+  [/\b([2-5]) ?portas\b/g, '$1p'],
+  [/\bcabine (?=dupla|simples|estendida)(.)\w+/g, 'c$1'],
+  [/\b(manual|mecanic[oa])\b/g, 'mec'],
+];
+
 /** Returns the tokens of each whitespace-separated part: "HR-V 1,8" is [[hr, v], [1.8]]. */
 export function splitText(text: string): string[][] {
-  return normalizeText(text)
+  return SYNONYMS.reduce((result, synonym) => result.replace(...synonym), normalizeText(text))
     .split(' ')
     .map((part) => (part.match(TOKEN_PATTERN) ?? []).map((token) => token.replace(',', '.')))
     .filter((tokens) => tokens.length > 0);
