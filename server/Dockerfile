@@ -19,4 +19,5 @@ COPY server/migrations server/migrations
 COPY --from=build /app/server/dist server/dist
 USER node
 EXPOSE 8443
-CMD ["node", "server/dist/main.js"]
+# Under its default limit, V8 lets the heap grow to four times the live data between collections.
+CMD ["node", "--max-old-space-size=1024", "server/dist/main.js"]

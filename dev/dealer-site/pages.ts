@@ -1,19 +1,10 @@
-import type { Fuel } from '@tabelou/contract';
+import { PORTUGUESE_FUEL_NAMES } from '@tabelou/contract';
 import { FEATURED_STOCK, FULL_STOCK, type StockVehicle } from './stock';
 
 export const PHOTO_VIEWS = ['side', 'front', 'opposite_side'] as const;
 
 const STORE_NAME = 'Avenida Seminovos';
 const PAGE_SIZE = 12;
-const FUEL_NAMES: Record<Fuel, string> = {
-  flex: 'Flex',
-  gasoline: 'Gasolina',
-  ethanol: 'Etanol',
-  diesel: 'Diesel',
-  electric: 'Elétrico',
-  hybrid: 'Híbrido',
-  natural_gas: 'GNV',
-};
 const STYLES = `
   body { margin: 0; font-family: system-ui, sans-serif; color: #1c2430; background: #f3f4f6 }
   header, footer { padding: 20px; color: white; background: #14305a }
@@ -67,8 +58,8 @@ function renderCards(stock: StockVehicle[]): string {
   return `<section>${cards.join('')}</section>`;
 }
 
-export function renderHomePage(): string {
-  return renderLayout('Ofertas da semana', renderCards(FEATURED_STOCK));
+export function renderHomePage(stock = FEATURED_STOCK): string {
+  return renderLayout('Ofertas da semana', renderCards(stock));
 }
 
 export function renderStockPage(pageNumber: number): string {
@@ -91,7 +82,7 @@ export function renderDetailPage(vehicle: StockVehicle): string {
     <dl>
       <dt>Ano</dt><dd>${vehicle.modelYear - 1}/${vehicle.modelYear}</dd>
       <dt>Quilometragem</dt><dd>${formatNumber(vehicle.km)}</dd>
-      <dt>Combustível</dt><dd>${FUEL_NAMES[vehicle.version.fuel]}</dd>
+      <dt>Combustível</dt><dd>${PORTUGUESE_FUEL_NAMES[vehicle.version.fuel]}</dd>
       <dt>Cor</dt><dd>${vehicle.colour}</dd>
     </dl>`,
   );

@@ -283,4 +283,5 @@ CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> sta
 CREATE INDEX "users_push_token_index" ON "users" USING hash ("push_token");--> statement-breakpoint
 CREATE INDEX "users_plan_expiry_index" ON "users" USING btree ("plan_expires_at");--> statement-breakpoint
 CREATE INDEX "vehicles_owner_index" ON "vehicles" USING btree ("owner_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "vehicles_sale_index" ON "vehicles" USING btree ("owner_id","sold_at") WHERE "vehicles"."sold_at" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "vehicles_source_index" ON "vehicles" USING btree ("owner_id","source_key") WHERE "vehicles"."source_key" is not null;

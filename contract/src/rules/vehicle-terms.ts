@@ -1,6 +1,16 @@
 import type { Fuel, VehicleType } from '../schemas/common';
 import { normalizeText } from './text';
 
+export const PORTUGUESE_FUEL_NAMES: Record<Fuel, string> = {
+  flex: 'Flex',
+  gasoline: 'Gasolina',
+  ethanol: 'Etanol',
+  diesel: 'Diesel',
+  electric: 'Elétrico',
+  hybrid: 'Híbrido',
+  natural_gas: 'GNV',
+};
+
 // The first match wins: a gas kit on a flex engine ("GNV + Flex") leaves the vehicle flex.
 const FUEL_PATTERNS: [Fuel, RegExp][] = [
   ['hybrid', /hibrid|hybrid|(gasolina|flex|diesel).*eletric|eletric.*(gasolina|flex|diesel)/],

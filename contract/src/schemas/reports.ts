@@ -36,7 +36,11 @@ export const reportSchema = z.object({
   soldCount: z.int().describe('All sales of the period, those with a missing cost included'),
   missingCostCount: z.int(),
   profitByBrand: z.array(
-    z.object({ brand: z.string(), profit: z.number(), soldCount: costedSaleCountSchema }),
+    z.object({
+      brand: z.string().nullable(),
+      profit: z.number(),
+      soldCount: costedSaleCountSchema,
+    }),
   ),
   weeklyProfit: z.array(
     z.object({

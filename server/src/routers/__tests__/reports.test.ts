@@ -63,7 +63,7 @@ it('groups the typed spellings of a brand', async () => {
   expect((await readBody(dealer.get('/reports'))).profitByBrand).toEqual([
     { brand: 'Gurgel', profit: 4000, soldCount: 4 },
     { brand: 'Volkswagen', profit: 3000, soldCount: 3 },
-    { brand: 'Sem marca', profit: 1000, soldCount: 1 },
+    { brand: null, profit: 1000, soldCount: 1 },
   ]);
 });
 

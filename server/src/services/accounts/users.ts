@@ -17,7 +17,7 @@ function requireAccount(user: UserRow | undefined): UserRow {
  * Serializes one user's writes until the transaction ends. Taking this lock first makes limits
  * hold under concurrent requests and keeps those requests from deadlocking on vehicle rows.
  */
-export async function lockUser(transaction: Transaction, userId: string): Promise<UserRow> {
+async function lockUser(transaction: Transaction, userId: string): Promise<UserRow> {
   const [user] = await transaction
     .select()
     .from(users)

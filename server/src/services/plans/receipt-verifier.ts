@@ -1,6 +1,6 @@
 import type { PaidPlan } from '@tabelou/contract';
 
-export interface Purchase {
+interface Purchase {
   /** The vendor's id of the subscription, which its renewals share. */
   purchaseId: string;
   plan: PaidPlan;

@@ -10,7 +10,6 @@ import { resolveReportPeriod } from './report-period';
 import { listSalesGroups, sumSales, type SalesGroup } from './sales';
 import { sumStockCost } from './stock-cost';
 
-const MISSING_BRAND_LABEL = 'Sem marca';
 const MONDAY = 1;
 
 function summarizeProfit(groups: SalesGroup[]): { profit: number; soldCount: number } {
@@ -20,7 +19,7 @@ function summarizeProfit(groups: SalesGroup[]): { profit: number; soldCount: num
 
 /** Merges a brand's typed spellings, under the catalogue's spelling if any vehicle has it. */
 function groupByBrand(groups: SalesGroup[]): [string, SalesGroup[]][] {
-  const groupsBySpelling = groupBy(groups, ({ brand }) => brand ?? MISSING_BRAND_LABEL);
+  const groupsBySpelling = groupBy(groups, ({ brand }) => brand ?? '');
   const spellingsByName = groupBy([...groupsBySpelling.keys()].sort(), normalizeBrandName);
   return [...spellingsByName].map(([name, spellings]) => [
     spellings.includes(name) ? name : (spellings[0] as string),
@@ -30,11 +29,12 @@ function groupByBrand(groups: SalesGroup[]): [string, SalesGroup[]][] {
 
 function buildProfitByBrand(groups: SalesGroup[]): Report['profitByBrand'] {
   return groupByBrand(groups)
-    .map(([brand, brandGroups]) => ({ brand, ...summarizeProfit(brandGroups) }))
+    .map(([brand, brandGroups]) => ({ brand: brand || null, ...summarizeProfit(brandGroups) }))
     .filter(({ soldCount }) => soldCount > 0)
     .sort(
       (first, second) =>
-        second.profit - first.profit || first.brand.localeCompare(second.brand, 'pt-BR'),
+        second.profit - first.profit ||
+        (first.brand ?? '').localeCompare(second.brand ?? '', 'pt-BR'),
     );
 }
 

@@ -1,20 +1,10 @@
 import { createHash } from 'node:crypto';
-import type { AdDetail, Fuel, PriceComparison } from '@tabelou/contract';
+import { PORTUGUESE_FUEL_NAMES, type AdDetail, type PriceComparison } from '@tabelou/contract';
 import { escape } from 'html-escaper';
 import { AD_PAGE_STYLE } from './ad-page-style';
 
 const STYLE_HASH = createHash('sha256').update(AD_PAGE_STYLE).digest('base64');
 export const AD_PAGE_CONTENT_SECURITY_POLICY = `default-src 'none'; img-src 'self'; style-src 'sha256-${STYLE_HASH}'; base-uri 'none'; frame-ancestors 'none'`;
-
-const FUEL_LABELS: Record<Fuel, string> = {
-  flex: 'Flex',
-  gasoline: 'Gasolina',
-  ethanol: 'Etanol',
-  diesel: 'Diesel',
-  electric: 'Elétrico',
-  hybrid: 'Híbrido',
-  natural_gas: 'GNV',
-};
 
 function formatPrice(reais: number): string {
   return reais.toLocaleString('pt-BR', {
@@ -89,7 +79,7 @@ export function renderAdPage(ad: AdDetail): string {
   const specs = Object.entries({
     Ano: String(ad.modelYear),
     Quilometragem: mileage,
-    Combustível: ad.fuel && FUEL_LABELS[ad.fuel],
+    Combustível: ad.fuel && PORTUGUESE_FUEL_NAMES[ad.fuel],
     Cor: ad.colour,
     Cidade: location,
     Anunciante: ad.seller.storeName || ad.seller.displayName,
