@@ -26,6 +26,7 @@ export function createAppConfig(
     locales: {
       en: {
         ios: {
+          NSMotionUsageDescription: 'Tabelou does not use motion data.',
           NSCameraUsageDescription: 'Tabelou uses the camera to photograph your vehicle.',
           NSPhotoLibraryUsageDescription: 'Tabelou uses the photos that you choose for your ad.',
           NSLocationWhenInUseUsageDescription: 'Tabelou uses your location to find your city.',
@@ -53,7 +54,8 @@ export function createAppConfig(
       'expo-font',
       'expo-image',
       'expo-web-browser',
-      '@sentry/react-native/expo',
+      // The plugin uploads source maps, and fails a release build that has no Sentry project.
+      ...(process.env.SENTRY_PROJECT ? ['@sentry/react-native/expo'] : []),
       ['expo-localization', { supportedLocales: ['pt-BR', 'en'] }],
       ['expo-secure-store', { faceIDPermission: false }],
       [
@@ -78,6 +80,7 @@ export function createAppConfig(
           locationWhenInUsePermission: 'O Tabelou usa sua localização para encontrar sua cidade.',
           locationAlwaysAndWhenInUsePermission: false,
           locationAlwaysPermission: false,
+          motionUsagePermission: 'O Tabelou não usa dados de movimento.',
         },
       ],
       ['react-native-maps', { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_API_KEY }],

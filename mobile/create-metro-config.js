@@ -5,6 +5,7 @@ const { withNativeWind } = require('nativewind/metro');
 module.exports = function createMetroConfig(projectRoot) {
   return withNativeWind(getSentryExpoConfig(projectRoot), {
     input: require.resolve('./src/global.css'),
+    configPath: require.resolve('./tailwind.config.ts'),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
   });

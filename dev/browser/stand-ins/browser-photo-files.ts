@@ -15,6 +15,7 @@ export const browserPhotoFiles: PhotoFiles = {
   },
   getUri: async (photoId) => URL.createObjectURL(await readPhoto(photoId)),
   getUploadPart: readPhoto,
+  removePickedCopy: (uri) => URL.revokeObjectURL(uri),
   async removeAllExcept(photoIds) {
     const cache = await caches.open(CACHE_NAME);
     for (const request of await cache.keys()) {

@@ -14,6 +14,7 @@ export interface PagedQuery<Result extends Page<unknown>> {
   items: Result['items'] | undefined;
   /** Changes when the list shows another query's results. */
   queryHash: string;
+  loadNextPage(): Promise<UseInfiniteQueryResult<InfiniteData<Result>>>;
 }
 
 export function usePagedQuery<Result extends Page<unknown>>(
@@ -27,5 +28,14 @@ export function usePagedQuery<Result extends Page<unknown>>(
     getNextPageParam: (page) => page.nextCursor,
   });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items), [query.data]);
-  return { query, items, queryHash: hashKey(queryKey) };
+  return {
+    query,
+    items,
+    queryHash: hashKey(queryKey),
+    async loadNextPage() {
+      // Cancelling a running refresh would leave the earlier pages outdated.
+      if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+      return query.fetchNextPage({ cancelRefetch: false });
+    },
+  };
 }

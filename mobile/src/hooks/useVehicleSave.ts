@@ -8,11 +8,7 @@ import type { VehicleDraft } from '@/lib/forms/vehicle-form';
 import { updateVehicle } from '@/services/api/vehicles.api';
 import { uploadDraft, type UploadProgress } from '@/services/draft-upload';
 import { invalidateVehicleQueries, queryClient } from '@/services/query-client';
-import {
-  findOfflineDraft,
-  removeOfflineDraft,
-  storeOfflineDraft,
-} from '@/stores/offline-draft-store';
+import { removeOfflineDraft, storeOfflineDraft } from '@/stores/offline-draft-store';
 import { getReferenceQueryOptions } from './useReferenceValue';
 
 interface SaveRequest {
@@ -48,14 +44,11 @@ export function useVehicleSave(
   const isDraft = status === 'draft';
 
   async function storeVehicle(draft: VehicleDraft): Promise<void> {
-    const previousDraft = findOfflineDraft(draft.id);
-    if (isDraft) storeOfflineDraft(draft);
+    const undoStore = isDraft ? storeOfflineDraft(draft) : undefined;
     try {
       await uploadDraft(draft, setProgress);
     } catch (error) {
-      if (isTransientError(error) || hasErrorCode(error, 'unauthenticated')) throw error;
-      if (previousDraft) storeOfflineDraft(previousDraft);
-      else removeOfflineDraft(draft.id);
+      if (!isTransientError(error) && !hasErrorCode(error, 'unauthenticated')) undoStore?.();
       throw error;
     } finally {
       setProgress(null);

@@ -10,6 +10,11 @@ declare module 'i18next' {
   }
 }
 
+const RESOURCES: Record<string, { translation: typeof en }> = {
+  en: { translation: en },
+  'pt-BR': { translation: ptBR },
+};
+
 const preferredLanguage = getLocales().find(({ languageCode }) =>
   ['pt', 'en'].includes(languageCode ?? ''),
 );
@@ -17,7 +22,7 @@ const preferredLanguage = getLocales().find(({ languageCode }) =>
 void i18next.use(initReactI18next).init({
   lng: preferredLanguage?.languageCode === 'en' ? 'en' : 'pt-BR',
   fallbackLng: false,
-  resources: { en: { translation: en }, 'pt-BR': { translation: ptBR satisfies typeof en } },
+  resources: RESOURCES,
   // React Native draws text and never parses it. The report escapes its own HTML.
   interpolation: { escapeValue: false },
 });

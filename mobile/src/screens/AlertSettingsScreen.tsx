@@ -31,15 +31,15 @@ function AlertSettingsForm({ settings }: { settings: AlertSettings }): ReactNode
     },
   });
   const { field: push } = useController({ control, name: 'pushEnabled' });
-  const leaveScreen = useLeaveGuard(formState.isDirty);
+
   const mutation = useMutation({
     mutationFn: saveAlertSettings,
     onSuccess() {
       invalidateVehicleQueries();
       showToast(t('common.saved'));
-      leaveScreen();
     },
   });
+  const leaveScreen = useLeaveGuard(formState.isDirty, mutation.isPending);
 
   return (
     <>
@@ -69,7 +69,7 @@ function AlertSettingsForm({ settings }: { settings: AlertSettings }): ReactNode
         <Button
           label={t('common.save')}
           isLoading={mutation.isPending}
-          onPress={handleSubmit((values) => mutation.mutate(values))}
+          onPress={handleSubmit((values) => mutation.mutate(values, { onSuccess: leaveScreen }))}
         />
       </ActionBar>
     </>

@@ -7,7 +7,7 @@ import { openPasteSheet } from '@/components/bulk/PasteSheet';
 import { saveBulkRows } from '@/components/bulk/save-bulk-rows';
 import { ConfirmAllButton } from '@/components/catalogue/VersionSuggestion';
 import { Button } from '@/components/ui/Button';
-import { CardList } from '@/components/ui/PagedList';
+import { CardList } from '@/components/ui/VirtualList';
 import { ActionBar, Screen } from '@/components/ui/Screen';
 import { useBulkSuggestions } from '@/hooks/useBulkSuggestions';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -30,13 +30,12 @@ export function BulkEntryScreen(): ReactNode {
   const rows = useBulkEntryStore((state) => state.rows);
   const hasChanges = rows.some(isRowChanged);
   const isEditingInventory = rows.some(({ original }) => original);
-  const leaveScreen = useLeaveGuard(hasChanges);
   useBulkSuggestions(rows);
   const saveMutation = useMutation({
     mutationFn: saveBulkRows,
-    onSuccess: (isComplete) => isComplete && leaveScreen(),
     onSettled: invalidateVehicleQueries,
   });
+  const leaveScreen = useLeaveGuard(hasChanges, saveMutation.isPending);
 
   return (
     <Screen
@@ -80,7 +79,11 @@ export function BulkEntryScreen(): ReactNode {
           label={t(isEditingInventory ? 'common.save' : 'bulkEntry.saveDrafts')}
           isDisabled={!hasChanges}
           isLoading={saveMutation.isPending}
-          onPress={saveMutation.mutate}
+          onPress={() =>
+            saveMutation.mutate(undefined, {
+              onSuccess: (isComplete) => isComplete && leaveScreen(),
+            })
+          }
         />
       </ActionBar>
     </Screen>

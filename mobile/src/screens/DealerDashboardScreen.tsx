@@ -58,7 +58,7 @@ function DashboardCards({ dashboard }: { dashboard: Dashboard }): ReactNode {
           label={t('dashboard.monthProfit')}
           value={formatMoney(dashboard.monthProfit)}
           color={dashboard.monthProfit < 0 ? 'danger' : undefined}
-          onPress={openReports}
+          onPress={() => router.push({ pathname: '/reports', params: { period: 'thisMonth' } })}
         />
         <StatCard
           icon="notifications"

@@ -27,10 +27,11 @@ export function InventoryScreen({ user }: UserScreenProps): ReactNode {
   /** Null outside selection mode. */
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const hasOfflineDrafts = useOfflineDraftStore(({ drafts }) => drafts.length > 0);
-  const { query, items, queryHash } = usePagedQuery(['inventory', filter], (cursor) =>
+  const inventory = usePagedQuery(['inventory', filter], (cursor) =>
     fetchInventory({ ...filter, cursor }),
   );
   useRefetchOnFocus('inventory');
+  const { query, items } = inventory;
   const summary = query.data?.pages[0];
   const selectedVehicles = items?.filter(({ id }) => selectedIds?.has(id)) ?? [];
 
@@ -42,12 +43,14 @@ export function InventoryScreen({ user }: UserScreenProps): ReactNode {
 
   const selectAllMutation = useMutation({
     async mutationFn() {
-      let { data, hasNextPage } = query;
+      let result = query;
       const getIds = (): string[] =>
-        data?.pages.flatMap((page) => page.items.map(({ id }) => id)) ?? [];
-      while (hasNextPage && getIds().length < MAX_BULK_ROW_COUNT)
-        ({ data, hasNextPage } = await query.fetchNextPage({ throwOnError: true }));
-      if (hasNextPage || getIds().length > MAX_BULK_ROW_COUNT)
+        result.data?.pages.flatMap((page) => page.items.map(({ id }) => id)) ?? [];
+      while (result.hasNextPage && getIds().length < MAX_BULK_ROW_COUNT) {
+        result = await inventory.loadNextPage();
+        if (result.error) throw result.error;
+      }
+      if (result.hasNextPage || getIds().length > MAX_BULK_ROW_COUNT)
         showToast(t('inventory.selectionLimit', { limit: MAX_BULK_ROW_COUNT }));
       setSelectedIds(new Set(getIds().slice(0, MAX_BULK_ROW_COUNT)));
     },
@@ -103,9 +106,7 @@ export function InventoryScreen({ user }: UserScreenProps): ReactNode {
       }
     >
       <PagedList
-        query={query}
-        items={items}
-        queryHash={queryHash}
+        {...inventory}
         header={<InventoryHeader summary={summary} filter={filter} onChange={setFilter} />}
         getKey={(vehicle) => vehicle.id}
         renderItem={(vehicle) => (

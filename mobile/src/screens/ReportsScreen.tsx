@@ -1,5 +1,6 @@
 import { getBusinessDate, type Report, type ReportPeriod } from '@tabelou/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { UserScreenProps } from '@/components/account/requireUser';
@@ -16,7 +17,10 @@ import { getAppServices } from '@/services/app-services';
 
 export function ReportsScreen({ user }: UserScreenProps): ReactNode {
   const { t } = useTranslation();
-  const [selection, setSelection] = useState<PeriodPreset | ReportPeriod>('last90Days');
+  const params = useLocalSearchParams<{ period?: string }>();
+  const [selection, setSelection] = useState<PeriodPreset | ReportPeriod>(
+    PERIOD_PRESETS.find((preset) => preset === params.period) ?? 'last90Days',
+  );
   const isPreset = typeof selection === 'string';
   const period = isPreset ? getPresetPeriod(selection, getBusinessDate(new Date())) : selection;
   const query = useQuery({ queryKey: ['report', period], queryFn: () => fetchReport(period) });

@@ -33,6 +33,8 @@ export interface PhotoFiles {
   getUri(photoId: string): Promise<string>;
   getUploadPart(photoId: string): Promise<Blob>;
   removeAllExcept(photoIds: string[]): Promise<void>;
+  /** Removes the picker's full-size copy of a photo, which still has its EXIF data. */
+  removePickedCopy(uri: string): void;
 }
 
 export interface Sharing {

@@ -1,6 +1,7 @@
 import { hasErrorCode, isTransientError } from '@/lib/api-error';
 import {
   findOfflineDraft,
+  isStoredDraft,
   removeOfflineDraft,
   storeOfflineDraft,
   useOfflineDraftStore,
@@ -15,11 +16,13 @@ export async function syncOfflineDrafts(): Promise<number> {
     if (!draft || draft.isRefused || id === useOfflineDraftStore.getState().editingId) continue;
     try {
       await uploadDraft(draft);
-      if (findOfflineDraft(id) === draft) removeOfflineDraft(id);
+      if (isStoredDraft(draft)) removeOfflineDraft(id);
       invalidateVehicleQueries();
     } catch (error) {
-      if (isTransientError(error) || hasErrorCode(error, 'unauthenticated')) throw error;
-      if (findOfflineDraft(id) === draft) storeOfflineDraft({ ...draft, isRefused: true });
+      if (hasErrorCode(error, 'unauthenticated')) throw error;
+      if (!isTransientError(error) && isStoredDraft(draft)) {
+        storeOfflineDraft({ ...draft, isRefused: true });
+      }
     }
   }
   return useOfflineDraftStore.getState().drafts.length;

@@ -1,6 +1,7 @@
 import { MAX_PHOTO_COUNT, type OwnVehicle } from '@tabelou/contract';
 import { isTransientError } from '@/lib/api-error';
 import type { VehicleDraft } from '@/lib/forms/vehicle-form';
+import { isStoredDraft, storeOfflineDraft, type OfflineDraft } from '@/stores/offline-draft-store';
 import {
   createVehicle,
   deletePhoto,
@@ -73,7 +74,7 @@ async function uploadPhotos(
   );
 }
 
-async function sendDraft(draft: VehicleDraft, onProgress?: ProgressHandler): Promise<void> {
+async function sendFields(draft: VehicleDraft): Promise<OwnVehicle> {
   const { id, isNew } = draft;
   // The server takes a coded vehicle's names from its catalogue, which can be newer than the draft.
   const fields = draft.fields.fipeCode
@@ -81,17 +82,19 @@ async function sendDraft(draft: VehicleDraft, onProgress?: ProgressHandler): Pro
     : draft.fields;
   // A repeated creation returns the vehicle unchanged, so the update follows in every case.
   if (isNew) await createVehicle({ ...fields, id });
-  await uploadPhotos(draft, await updateVehicle(id, fields), onProgress);
+  const vehicle = await updateVehicle(id, fields);
+  if (isStoredDraft(draft)) storeOfflineDraft({ ...draft, areFieldsSent: true });
+  return vehicle;
 }
 
 const lastUploads = new Map<string, Promise<void>>();
 
 /** Stores a draft's fields and photos on the server without changing its status. Safe to repeat. */
-export function uploadDraft(draft: VehicleDraft, onProgress?: ProgressHandler): Promise<void> {
+export function uploadDraft(draft: OfflineDraft, onProgress?: ProgressHandler): Promise<void> {
   // Uploads of one vehicle run in order, so that a slow sync cannot overwrite a newer save.
-  const upload = Promise.allSettled([lastUploads.get(draft.id)]).then(() =>
-    sendDraft(draft, onProgress),
-  );
+  const upload = Promise.allSettled([lastUploads.get(draft.id)])
+    .then(() => (draft.areFieldsSent ? fetchOwnVehicle(draft.id) : sendFields(draft)))
+    .then((vehicle) => uploadPhotos(draft, vehicle, onProgress));
   lastUploads.set(draft.id, upload);
   return upload;
 }

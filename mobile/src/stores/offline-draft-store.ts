@@ -6,6 +6,8 @@ import type { VehicleDraft } from '@/lib/forms/vehicle-form';
 export interface OfflineDraft extends VehicleDraft {
   /** The server refused it, so it waits for the seller's correction instead of another sync. */
   isRefused?: boolean;
+  /** Only photos are left to send. Sending the fields again could undo a later price change. */
+  areFieldsSent?: boolean;
 }
 
 interface OfflineDraftState {
@@ -34,8 +36,16 @@ export function removeOfflineDraft(id: string): void {
   }));
 }
 
-export function storeOfflineDraft(draft: OfflineDraft): void {
+/** Returns a function that restores what was stored for the vehicle before. */
+export function storeOfflineDraft(draft: OfflineDraft): () => void {
+  const previousDraft = findOfflineDraft(draft.id);
   useOfflineDraftStore.setState(({ drafts }) => ({
     drafts: [draft, ...drafts.filter(({ id }) => id !== draft.id)],
   }));
+  return () => (previousDraft ? storeOfflineDraft(previousDraft) : removeOfflineDraft(draft.id));
+}
+
+/** Whether the store holds this save of the vehicle, and not a later one. */
+export function isStoredDraft({ id, fields }: VehicleDraft): boolean {
+  return findOfflineDraft(id)?.fields === fields;
 }

@@ -24,7 +24,7 @@ export function ProfileForm({ user, submitLabel }: { user: User; submitLabel: st
   const { field: role } = useController({ control, name: 'role' });
   const { field: city } = useController({ control, name: 'cityId' });
   const mutation = useProfileMutation();
-  const leaveScreen = useLeaveGuard(formState.isDirty);
+  const leaveScreen = useLeaveGuard(formState.isDirty, mutation.isPending);
   const { errors } = formState;
   const showsSellerFields =
     role.value === 'seller' ||

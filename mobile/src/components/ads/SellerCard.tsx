@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { formatDate } from '@/i18n/format';
 import { formatCity } from '@/lib/vehicle-text';
 import { getAppServices } from '@/services/app-services';
-import { openWebLink } from '@/services/device/links';
+import { openExternalLink } from '@/services/device/links';
 
 export function SellerCard({ ad }: { ad: AdDetail }): ReactNode {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export function SellerCard({ ad }: { ad: AdDetail }): ReactNode {
             icon="open-outline"
             className="-mb-2 -ml-2"
             label={t('ad.website')}
-            onPress={() => openWebLink(storeWebsite)}
+            onPress={() => openExternalLink(storeWebsite)}
           />
         ) : null}
       </View>

@@ -30,6 +30,7 @@ export function VehiclePhoto({
         <Image
           source={uri}
           recyclingKey={uri}
+          accessible={Boolean(label)}
           accessibilityLabel={label}
           style={StyleSheet.absoluteFill}
           onError={() => setFailedUri(uri)}

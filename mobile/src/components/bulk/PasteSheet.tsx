@@ -10,6 +10,7 @@ import { PasteError } from '@/lib/bulk/pasted-lines';
 import { parsePastedRows } from '@/lib/bulk/pasted-rows';
 import { resetBulkEntry, useBulkEntryStore } from '@/stores/bulk-entry-store';
 import { openSheet } from '@/stores/sheet-store';
+import { showToast } from '@/stores/toast-store';
 
 function PasteSheet({ onClose }: { onClose(): void }): ReactNode {
   const [text, setText] = useState('');
@@ -20,10 +21,11 @@ function PasteSheet({ onClose }: { onClose(): void }): ReactNode {
       .getState()
       .rows.filter((row) => row.original ?? isRowChanged(row));
     try {
-      resetBulkEntry([
-        ...keptRows,
-        ...parsePastedRows(text, MAX_BULK_ROW_COUNT - keptRows.length).map(createPastedRow),
-      ]);
+      const { rows, ignoredHeaders } = parsePastedRows(text, MAX_BULK_ROW_COUNT - keptRows.length);
+      resetBulkEntry([...keptRows, ...rows.map(createPastedRow)]);
+      if (ignoredHeaders.length > 0) {
+        showToast(t('bulkEntry.ignoredColumns', { names: ignoredHeaders.join(', ') }));
+      }
       onClose();
     } catch (error) {
       if (!(error instanceof PasteError)) throw error;

@@ -1,5 +1,5 @@
 import { MAX_PHOTO_COUNT } from '@tabelou/contract';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,11 +11,10 @@ import { FieldError } from '@/components/ui/Field';
 import { Notice } from '@/components/ui/Notice';
 import { chooseOption, type Option } from '@/components/ui/prompts';
 import { Section } from '@/components/ui/Section';
+import type { PhotoPicker } from '@/hooks/usePhotoPicker';
 import { changeVehicleFields, type DraftPhoto, type VehicleForm } from '@/lib/forms/vehicle-form';
 import { getAppServices } from '@/services/app-services';
 import { openSystemSettings } from '@/services/device/links';
-import { pickPhotos, type PhotoSource } from '@/services/device/photo-picker';
-import { showToast } from '@/stores/toast-store';
 
 const SOURCE_ICONS = [
   ['camera', 'camera'],
@@ -38,25 +37,16 @@ function DraftThumbnail({ photo }: { photo: DraftPhoto }): ReactNode {
   );
 }
 
-export function PhotoSection({ form }: { form: VehicleForm }): ReactNode {
+export function PhotoSection({
+  form,
+  picker,
+}: {
+  form: VehicleForm;
+  picker: PhotoPicker;
+}): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name: 'photos' });
   const photos = field.value;
-
-  const picker = useMutation({
-    mutationFn: (source: PhotoSource) => pickPhotos(source, MAX_PHOTO_COUNT - photos.length),
-    onSuccess(result) {
-      if (result === 'denied') return;
-      changeVehicleFields(form, {
-        photos: [...form.getValues('photos'), ...result.photoIds.map((id) => ({ id }))].slice(
-          0,
-          MAX_PHOTO_COUNT,
-        ),
-      });
-      if (result.unreadableCount > 0)
-        showToast(t('photos.unreadable', { count: result.unreadableCount }));
-    },
-  });
 
   async function editPhoto(photo: DraftPhoto, index: number): Promise<void> {
     const moves: Option<number>[] = [

@@ -2,11 +2,12 @@ import type { FieldErrors, VehicleStatus } from '@tabelou/contract';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import { Keyboard, View, type ScrollView } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ActionBar, ScrollContent } from '@/components/ui/Screen';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { useVehicleSave } from '@/hooks/useVehicleSave';
 import { ApiError } from '@/lib/api-error';
 import { createFormResolver } from '@/lib/forms/fields';
@@ -40,8 +41,12 @@ export function VehicleEditor({
   const scrollViewRef = useRef<ScrollView>(null);
   const [defaultValues] = useState(() => toVehicleFormValues(initialDraft));
   const form = useForm({ resolver: createFormResolver(vehicleFormSchema), defaultValues });
-  const leaveScreen = useLeaveGuard(form.formState.isDirty);
   const { mutation, progress } = useVehicleSave(status, () => form.reset(form.getValues()));
+  const leaveScreen = useLeaveGuard(form.formState.isDirty, mutation.isPending);
+  const photoPicker = usePhotoPicker(form, () => {
+    const output = vehicleFormSchema.safeParse(form.getValues()).data;
+    return output && status === 'draft' ? buildDraft(output) : undefined;
+  });
 
   useEffect(() => {
     useOfflineDraftStore.setState({ editingId: id });
@@ -60,16 +65,17 @@ export function VehicleEditor({
       );
   }
 
-  function saveVehicle(
-    { photos, removedPhotoIds, ...fields }: VehicleFormOutput,
-    shouldPublish: boolean,
-  ): void {
-    const draft = { id, isNew, fields, city: form.getValues('cityId'), photos, removedPhotoIds };
+  function buildDraft({ photos, removedPhotoIds, ...fields }: VehicleFormOutput): VehicleDraft {
+    return { id, isNew, fields, city: form.getValues('cityId'), photos, removedPhotoIds };
+  }
+
+  function saveVehicle(draft: VehicleDraft, shouldPublish: boolean): void {
     const errors = findDraftErrors(draft, shouldPublish || status === 'active');
     if (Object.keys(errors).length > 0) {
       showFieldErrors(errors);
       return showToast(t('editor.fixErrors'));
     }
+    Keyboard.dismiss();
     mutation.mutate(
       { draft, shouldPublish },
       {
@@ -86,21 +92,28 @@ export function VehicleEditor({
 
   function submitForm(shouldPublish: boolean): void {
     void form.handleSubmit(
-      (output) => saveVehicle(output, shouldPublish),
+      (output) => saveVehicle(buildDraft(output), shouldPublish),
       () => showToast(t('editor.fixErrors')),
     )();
   }
 
   const canPublish = status === 'draft' || status === 'archived';
   const isPublishing = mutation.isPending && mutation.variables.shouldPublish;
+  const isBusy = mutation.isPending || photoPicker.isPending;
   return (
     <>
-      <ScrollContent ref={scrollViewRef}>
-        <PhotoSection form={form} />
-        <VersionSection form={form} />
-        <PriceSection form={form} />
-        <DetailSections form={form} />
-      </ScrollContent>
+      {/* An edit during the upload would not be saved. */}
+      <View
+        className={`flex-1 ${mutation.isPending ? 'pointer-events-none opacity-60' : ''}`}
+        collapsable={false}
+      >
+        <ScrollContent ref={scrollViewRef}>
+          <PhotoSection form={form} picker={photoPicker} />
+          <VersionSection form={form} />
+          <PriceSection form={form} />
+          <DetailSections form={form} />
+        </ScrollContent>
+      </View>
       <ActionBar>
         {progress && (
           <ProgressBar
@@ -113,7 +126,7 @@ export function VehicleEditor({
             variant={canPublish ? 'secondary' : 'primary'}
             className="flex-1"
             label={t(status === 'draft' ? 'editor.saveDraft' : 'common.save')}
-            isDisabled={isPublishing}
+            isDisabled={isBusy}
             isLoading={mutation.isPending && !isPublishing}
             onPress={() => submitForm(false)}
           />
@@ -121,7 +134,7 @@ export function VehicleEditor({
             <Button
               className="flex-1"
               label={t('editor.publish')}
-              isDisabled={mutation.isPending && !isPublishing}
+              isDisabled={isBusy}
               isLoading={isPublishing}
               onPress={() => submitForm(true)}
             />

@@ -11,7 +11,7 @@ import { ConfirmAllButton } from '@/components/catalogue/VersionSuggestion';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { CardList } from '@/components/ui/PagedList';
+import { CardList } from '@/components/ui/VirtualList';
 import { ActionBar } from '@/components/ui/Screen';
 import { toggleMember } from '@/lib/sets';
 import { ImportItemCard } from './ImportItemCard';

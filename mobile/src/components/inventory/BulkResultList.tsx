@@ -5,7 +5,7 @@ import { FipeBadge } from '@/components/fipe/FipeBadge';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { CardList } from '@/components/ui/PagedList';
+import { CardList } from '@/components/ui/VirtualList';
 import { ActionBar } from '@/components/ui/Screen';
 import { describeRefusal } from '@/i18n/error-messages';
 import { formatMoney } from '@/i18n/format';

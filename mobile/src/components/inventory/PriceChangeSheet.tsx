@@ -13,6 +13,7 @@ import { FormTextField } from '@/components/ui/TextField';
 import { createFormResolver } from '@/lib/forms/fields';
 import { priceChangeFormSchema } from '@/lib/forms/price-change-form';
 import { runBulkAction } from '@/services/api/vehicles.api';
+import { invalidateVehicleQueries } from '@/services/query-client';
 import { openSheet } from '@/stores/sheet-store';
 import { BulkResultList, reportBulkResults } from './BulkResultList';
 
@@ -30,7 +31,7 @@ function PriceChangeSheet({
   onApplied,
 }: {
   vehicles: InventoryVehicle[];
-  onApplied(results: BulkResult[]): void;
+  onApplied(): void;
 }): ReactNode {
   const vehicleIds = vehicles.map(({ id }) => id);
   const { control, handleSubmit } = useForm({
@@ -54,10 +55,16 @@ function PriceChangeSheet({
     async mutationFn({ change, results, requestId }: Preview) {
       const outliers = results.filter(({ price }) => price?.priceComparison?.isPriceOutlier);
       if (!(await confirmOutlierPrices(outliers.length))) return;
-      onApplied(
-        (await runBulkAction({ action: 'change_price', vehicleIds, change, requestId })).results,
-      );
+      const response = await runBulkAction({
+        action: 'change_price',
+        vehicleIds,
+        change,
+        requestId,
+      });
+      onApplied();
+      reportBulkResults(vehicles, response.results);
     },
+    onSettled: invalidateVehicleQueries,
   });
 
   const preview = previewMutation.data;
@@ -72,6 +79,7 @@ function PriceChangeSheet({
               variant="secondary"
               className="min-w-24"
               label={t('common.back')}
+              isDisabled={applyMutation.isPending}
               onPress={previewMutation.reset}
             />
             <Button
@@ -122,11 +130,12 @@ function PriceChangeSheet({
 }
 
 export async function openPriceChangeSheet(vehicles: InventoryVehicle[]): Promise<boolean> {
-  const results = await openSheet<BulkResult[]>({
+  const isApplied = await openSheet<boolean>({
     title: t('priceChange.title'),
     isTall: true,
-    renderContent: (close) => <PriceChangeSheet vehicles={vehicles} onApplied={close} />,
+    renderContent: (close) => (
+      <PriceChangeSheet vehicles={vehicles} onApplied={() => close(true)} />
+    ),
   });
-  if (results) reportBulkResults(vehicles, results);
-  return results !== undefined;
+  return isApplied === true;
 }

@@ -17,6 +17,7 @@ import { ApiError } from '@/lib/api-error';
 import { createDateField, createFormResolver, createNumberField } from '@/lib/forms/fields';
 import { formatVehicleTitle } from '@/lib/vehicle-text';
 import { updateVehicle } from '@/services/api/vehicles.api';
+import { invalidateVehicleQueries } from '@/services/query-client';
 import { openSheet } from '@/stores/sheet-store';
 import { showToast } from '@/stores/toast-store';
 
@@ -42,6 +43,7 @@ function SaleSheet({
   });
   const mutation = useMutation({
     mutationFn: (changes: UpdateVehicleRequest) => updateVehicle(vehicle.id, changes),
+    onSettled: invalidateVehicleQueries,
     onError(error) {
       if (error instanceof ApiError && error.fields.soldAt)
         setError('soldAt', { message: error.fields.soldAt });

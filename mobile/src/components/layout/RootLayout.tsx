@@ -35,7 +35,10 @@ export function RootLayout(): ReactNode {
                 headerShown: false,
                 contentStyle: { backgroundColor: palette.background },
               }}
-            />
+            >
+              <Stack.Screen name="(tabs)" />
+              <Stack.Screen name="onboarding" options={{ gestureEnabled: false }} />
+            </Stack>
           </SheetHost>
           <ToastHost />
           {user && <SessionTasks key={user.id} user={user} />}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { openWebLink } from '@/services/device/links';
+import { openExternalLink } from '@/services/device/links';
 import { PlanCard } from './PlanCard';
 
 /** The plans without a billing vendor: the operator grants them on request. */
@@ -27,7 +27,7 @@ export function SupportPlans({
         <Button
           icon="chatbubble-ellipses"
           label={t('plans.askSupport')}
-          onPress={() => openWebLink(supportUrl)}
+          onPress={() => openExternalLink(supportUrl)}
         />
       ) : null}
     </>

@@ -1,33 +1,12 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { Page } from '@tabelou/contract';
-import { useEffect, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { QueryPlaceholder, StaleNotice } from './QueryState';
 import { Spinner } from './Spinner';
-
-const CONTENT_STYLE = { paddingHorizontal: 16, paddingBottom: 24 };
-const FOLLOW_DATA_ORDER = { disabled: true };
-
-function ItemSeparator(): ReactNode {
-  return <View className="h-3" />;
-}
-
-/** A virtualized list of cards with the screen's padding. */
-export function CardList<Item>(
-  listProps: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> },
-): ReactNode {
-  return (
-    <FlashList
-      contentContainerStyle={CONTENT_STYLE}
-      ItemSeparatorComponent={ItemSeparator}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={FOLLOW_DATA_ORDER}
-      {...listProps}
-    />
-  );
-}
+import { CardList } from './VirtualList';
 
 interface PagedListProps<Item> extends PagedQuery<Page<Item>> {
   getKey(item: Item): string;
@@ -42,6 +21,7 @@ export function PagedList<Item>({
   query,
   items,
   queryHash,
+  loadNextPage,
   getKey,
   renderItem,
   header,
@@ -63,7 +43,7 @@ export function PagedList<Item>({
       {...refreshProps}
       onEndReachedThreshold={1.5}
       onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+        if (query.hasNextPage) void loadNextPage();
       }}
       ListHeaderComponent={
         <View className={hasHeader ? 'gap-2 pb-3' : ''}>
@@ -82,7 +62,7 @@ export function PagedList<Item>({
         <View className="pt-4">
           {query.isFetchingNextPage && <Spinner />}
           {query.isFetchNextPageError && (
-            <StaleNotice query={{ error: query.error, refetch: query.fetchNextPage }} />
+            <StaleNotice query={{ error: query.error, refetch: loadNextPage }} />
           )}
         </View>
       }

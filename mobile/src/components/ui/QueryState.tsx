@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeError } from '@/i18n/error-messages';
 import { hasErrorCode } from '@/lib/api-error';
+import { openPlans } from '@/services/navigation';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 
@@ -35,7 +36,11 @@ export function QueryPlaceholder({
       icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
       title={t(isOffline ? 'common.offline' : 'common.loadFailed')}
       message={describeError(query.error)}
-      action={{ label: t('common.retry'), onPress: query.refetch }}
+      action={
+        hasErrorCode(query.error, 'plan_required')
+          ? { label: t('inventory.seePlans'), onPress: openPlans }
+          : { label: t('common.retry'), onPress: query.refetch }
+      }
     />
   );
 }

@@ -28,12 +28,14 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const bottomInset = isTab ? 0 : insets.bottom;
   return (
-    <KeyboardAvoidingView behavior="padding" className="flex-1">
-      <View
-        className="flex-1 bg-background"
-        style={{ paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }}
-      >
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      className="flex-1 bg-background"
+    >
+      <View className="flex-1" style={{ paddingTop: insets.top, paddingBottom: bottomInset }}>
         <View className="min-h-[72px] flex-row items-center gap-2 px-4 py-3">
           {isTab ? (
             leading

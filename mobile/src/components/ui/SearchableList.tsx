@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { normalizeText, type Page } from '@tabelou/contract';
 import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
@@ -10,6 +9,7 @@ import { EmptyState } from './EmptyState';
 import { ListRow, type ListRowContent } from './ListRow';
 import { QueryPlaceholder } from './QueryState';
 import { SearchInput } from './SearchInput';
+import { VirtualList } from './VirtualList';
 
 interface ListSource<Item> {
   queryKey: QueryKey;
@@ -50,10 +50,8 @@ function SearchableList<Item>({
   return (
     <View className="flex-1 gap-2 px-4">
       <SearchInput label={searchLabel ?? t('common.search')} value={text} onChange={setText} />
-      <FlashList
+      <VirtualList
         data={items}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <ListRow {...describeItem(item)} onPress={() => onSelect(item)} />
         )}

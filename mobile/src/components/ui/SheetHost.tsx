@@ -1,16 +1,11 @@
+import { usePathname } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  View,
-} from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSystemBack } from '@/hooks/useSystemBack';
 import { useSheetStore, type OpenSheet } from '@/stores/sheet-store';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -27,13 +22,8 @@ function Sheet({ sheet, isTopmost }: { sheet: OpenSheet; isTopmost: boolean }): 
   useEffect(() => {
     Keyboard.dismiss();
     offset.set(withTiming(0, { duration: 180 }));
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheet.dismiss();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [offset, sheet]);
+  }, [offset]);
+  useSystemBack(sheet.dismiss);
 
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
@@ -53,7 +43,11 @@ function Sheet({ sheet, isTopmost }: { sheet: OpenSheet; isTopmost: boolean }): 
       onAccessibilityEscape={sheet.dismiss}
       className="absolute inset-0 overflow-hidden bg-black/50"
     >
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        className="flex-1"
+      >
         <Pressable
           accessible={false}
           tabIndex={-1}
@@ -95,6 +89,9 @@ function Sheet({ sheet, isTopmost }: { sheet: OpenSheet; isTopmost: boolean }): 
  */
 export function SheetHost({ children }: { children: ReactNode }): ReactNode {
   const sheets = useSheetStore((state) => state.sheets);
+  const pathname = usePathname();
+  // A sheet belongs to its screen, and would cover the Sign-in that a 401 opens.
+  useEffect(() => useSheetStore.getState().sheets.forEach((sheet) => sheet.dismiss()), [pathname]);
   return (
     <>
       <View collapsable={false} aria-hidden={sheets.length > 0} className="flex-1">

@@ -1,12 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastStore } from '@/stores/toast-store';
 import { AppText } from './AppText';
 
 const TOAST_DURATION_MS = 4500;
+const BOTTOM_BAR_CLEARANCE = 84;
 
-/** Shows the toast at the top, where neither the keyboard nor a main action is. */
+/** Shows the toast above the keyboard and the tab or action bar. */
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
@@ -18,16 +19,22 @@ export function ToastHost(): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
   return (
-    <View
-      role="status"
-      className="pointer-events-none absolute inset-x-4 min-h-14 justify-center rounded-xl bg-foreground px-4 py-2"
-      style={{ top: insets.top + 8 }}
+    <KeyboardAvoidingView
+      behavior="padding"
+      className="pointer-events-none absolute inset-0 justify-end"
     >
-      <AppText variant="label" color="background">
-        {toast.message}
-      </AppText>
-    </View>
+      {toast && (
+        <View
+          role="status"
+          className="mx-4 rounded-xl bg-foreground px-4 py-3"
+          style={{ marginBottom: insets.bottom + BOTTOM_BAR_CLEARANCE }}
+        >
+          <AppText variant="label" color="background">
+            {toast.message}
+          </AppText>
+        </View>
+      )}
+    </KeyboardAvoidingView>
   );
 }

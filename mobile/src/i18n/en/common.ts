@@ -7,6 +7,7 @@ export const common = {
   close: 'Close',
   save: 'Save',
   saved: 'Saved',
+  stillSaving: 'Still saving. One moment.',
   continue: 'Continue',
   apply: 'Apply',
   choose: 'Choose',

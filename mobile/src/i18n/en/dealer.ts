@@ -19,7 +19,9 @@ export const bulkEntry = {
     'With a header, in any order. Without one: type, vehicle, year, km, price, cost, acquisition date.',
   pastePlaceholder: 'Car; Fiat Argo Drive 1.0; 2022; 45,000; 64,900',
   addPasted: 'Add to table',
+  ignoredColumns: 'Columns not used: {{names}}',
   pasteErrors: {
+    two_years: 'Line {{line}} has a year where the km belong. Paste the header row too.',
     no_rows: 'No vehicle rows found. Separate the columns with tabs, semicolons or commas.',
     too_many_rows: 'The table takes up to 300 rows. Paste fewer at a time.',
     extra_cells: 'Line {{line}} has more values than there are columns. Check its separators.',

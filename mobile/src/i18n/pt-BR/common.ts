@@ -7,6 +7,7 @@ export const common = {
   close: 'Fechar',
   save: 'Salvar',
   saved: 'Salvo',
+  stillSaving: 'Ainda salvando. Só um instante.',
   continue: 'Continuar',
   apply: 'Aplicar',
   choose: 'Escolher',
@@ -43,15 +44,7 @@ export const tabs = {
 
 export const vehicleTypes = { car: 'Carro', motorcycle: 'Moto', truck: 'Caminhão' };
 
-export const fuels = {
-  flex: 'Flex',
-  gasoline: 'Gasolina',
-  ethanol: 'Etanol',
-  diesel: 'Diesel',
-  electric: 'Elétrico',
-  hybrid: 'Híbrido',
-  natural_gas: 'GNV',
-};
+export { PORTUGUESE_FUEL_NAMES as fuels } from '@tabelou/contract';
 
 export const statuses = {
   draft: 'Rascunho',

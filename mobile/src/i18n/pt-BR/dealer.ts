@@ -19,7 +19,9 @@ export const bulkEntry = {
     'Com cabeçalho, em qualquer ordem. Sem cabeçalho: tipo, veículo, ano, km, preço, custo, data de entrada.',
   pastePlaceholder: 'Carro; Fiat Argo Drive 1.0; 2022; 45.000; 64.900',
   addPasted: 'Adicionar à tabela',
+  ignoredColumns: 'Colunas não usadas: {{names}}',
   pasteErrors: {
+    two_years: 'A linha {{line}} tem um ano no lugar do km. Cole também a linha de cabeçalho.',
     no_rows:
       'Nenhuma linha de veículo encontrada. Separe as colunas com tabulação, ponto e vírgula ou vírgula.',
     too_many_rows: 'A tabela aceita até 300 linhas. Cole menos de cada vez.',
@@ -31,8 +33,8 @@ export const bulkEntry = {
   saveDrafts: 'Salvar rascunhos',
   saved_one: '1 veículo salvo',
   saved_other: '{{count}} veículos salvos',
-  remaining_one: 'Salvos: {{savedCount}}. 1 linha precisa de correção.',
-  remaining_other: 'Salvos: {{savedCount}}. {{count}} linhas precisam de correção.',
+  remaining_one: '1 linha precisa de correção. Salvos: {{savedCount}}.',
+  remaining_other: '{{count}} linhas precisam de correção. Salvos: {{savedCount}}.',
 };
 
 export const websiteImport = {

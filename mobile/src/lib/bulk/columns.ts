@@ -31,8 +31,9 @@ const HEADER_PATTERNS: Record<SourceColumn, RegExp[]> = {
     /^(valor|venda)$/,
   ],
   purchaseCost: [
-    /^((custo|preco|valor) (compra|custo|pago)|purchase cost)$/,
+    /^((custo|preco|valor) (compra|custo|pago|aquisicao)|purchase cost)$/,
     /^(custo|cost|compra)$/,
+    /^(custo total|total cost)$/,
   ],
   acquiredAt: [
     /^(data (entrada|compra|aquisicao)|acquisition date|acquired (on|at))$/,

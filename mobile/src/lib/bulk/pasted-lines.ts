@@ -6,7 +6,8 @@ export type PasteErrorCode =
   | 'extra_cells'
   | 'unclosed_quote'
   | 'repeated_column'
-  | 'month_first_date';
+  | 'month_first_date'
+  | 'two_years';
 
 export class PasteError extends Error {
   readonly code: PasteErrorCode;

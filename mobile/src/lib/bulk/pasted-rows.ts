@@ -10,6 +10,7 @@ interface TableLayout {
   columns: Map<SourceColumn, number[]>;
   cellCount: number;
   dataLines: PastedLine[];
+  ignoredHeaders: string[];
 }
 
 function isHeader({ cells }: PastedLine): boolean {
@@ -23,7 +24,20 @@ function readHeaderLayout(lines: PastedLine[], header: PastedLine): TableLayout 
   const dataLines = lines
     .slice(lines.indexOf(header) + 1)
     .filter(({ cells }) => cells.join() !== header.cells.join());
-  return { columns, cellCount: header.cells.length, dataLines };
+  // "Ano" and "Modelo" are the years of manufacture and model when every row says so.
+  const [[yearIndex = -1] = [], [modelIndex = -1] = []] = [
+    columns.get('modelYear'),
+    columns.get('model'),
+  ];
+  if (
+    columns.has('vehicle') &&
+    dataLines.every(({ cells }) => parseModelYear(`${cells[yearIndex]}/${cells[modelIndex]}`).value)
+  ) {
+    columns.set('modelYear', [modelIndex]).delete('model');
+  }
+  const usedIndexes = [...columns.values()].flat();
+  const ignoredHeaders = header.cells.filter((cell, index) => cell && !usedIndexes.includes(index));
+  return { columns, cellCount: header.cells.length, dataLines, ignoredHeaders };
 }
 
 /** Without a header the columns are in the table's order; the type column can be left out. */
@@ -36,7 +50,16 @@ function inferLayout(lines: PastedLine[]): TableLayout {
       !parseVehicleType(cells[offset] ?? '') && parseModelYear(cells[offset + 1] ?? '').value,
   );
   const names = COLUMN_NAMES.slice(startsWithVehicle ? 1 : 0);
+  // "Peugeot;2008;2020" and "Argo;2019;2020" have a year where the km belong.
+  const kmIndex = offset + names.indexOf('km');
+  if (
+    dataLines[0] &&
+    dataLines.every(({ cells }) => /^(19[5-9]|20[0-4])\d$/.test(cells[kmIndex] ?? ''))
+  ) {
+    throw new PasteError('two_years', dataLines[0].lineNumber);
+  }
   return {
+    ignoredHeaders: [],
     columns: new Map(names.map((name, index) => [name, [offset + index]])),
     cellCount: offset + names.length,
     dataLines,
@@ -70,7 +93,10 @@ function toRowCells(
  * Reads rows copied from a spreadsheet, skipping a title above them and totals among them. Cells
  * stay text, so that the table shows each one's error. Throws a `PasteError`.
  */
-export function parsePastedRows(text: string, maxRowCount: number): RowCells[] {
+export function parsePastedRows(
+  text: string,
+  maxRowCount: number,
+): { rows: RowCells[]; ignoredHeaders: string[] } {
   if (text.length > MAX_PASTE_LENGTH) throw new PasteError('too_many_rows');
   const lines = splitPastedLines(text).filter(
     ({ cells }) => !/^(sub)?tota(l|is)\b/i.test(cells.find(Boolean) ?? ''),
@@ -79,5 +105,8 @@ export function parsePastedRows(text: string, maxRowCount: number): RowCells[] {
   const layout = header ? readHeaderLayout(lines, header) : inferLayout(lines);
   if (layout.dataLines.length === 0) throw new PasteError('no_rows');
   if (layout.dataLines.length > maxRowCount) throw new PasteError('too_many_rows');
-  return layout.dataLines.map((line) => toRowCells(line, layout));
+  return {
+    rows: layout.dataLines.map((line) => toRowCells(line, layout)),
+    ignoredHeaders: layout.ignoredHeaders,
+  };
 }

@@ -14,7 +14,7 @@ import { z } from 'zod';
 /** A form field reads typed text and leaves the value's rules to the contract's schema. */
 type TextFieldSchema<Output> = z.ZodType<Output, string>;
 
-export function createParsedField<Output>(
+function createParsedField<Output>(
   parseText: (text: string) => ParseResult<unknown>,
   schema: z.ZodType<Output>,
 ): TextFieldSchema<Output> {

@@ -1,8 +1,10 @@
 import * as Linking from 'expo-linking';
 import { isHttpsUrl } from '@/lib/urls';
 
-export async function openWebLink(url: string): Promise<void> {
-  if (!isHttpsUrl(url)) throw new Error('openWebLink refuses a url that is not HTTPS.');
+export async function openExternalLink(url: string): Promise<void> {
+  if (!isHttpsUrl(url) && !url.startsWith('mailto:')) {
+    throw new Error('openExternalLink refuses a url that is not HTTPS or mailto.');
+  }
   await Linking.openURL(url);
 }
 
@@ -11,7 +13,9 @@ export async function openDialer(e164Phone: string): Promise<void> {
 }
 
 export function openWhatsApp(e164Phone: string, message: string): Promise<void> {
-  return openWebLink(`https://wa.me/${e164Phone.slice(1)}?text=${encodeURIComponent(message)}`);
+  return openExternalLink(
+    `https://wa.me/${e164Phone.slice(1)}?text=${encodeURIComponent(message)}`,
+  );
 }
 
 export function openSystemSettings(): void {

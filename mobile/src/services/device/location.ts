@@ -1,15 +1,21 @@
 import type { Coordinates } from '@tabelou/contract';
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
+
+let wasLastRequestRefused = false;
 
 export async function isLocationDenied(): Promise<boolean> {
-  const { status } = await Location.getForegroundPermissionsAsync();
-  return status === Location.PermissionStatus.DENIED;
+  const { status, canAskAgain } = await Location.getForegroundPermissionsAsync();
+  // Android also reports an expired "Only this time" grant as denied.
+  const isExpiredGrant = Platform.OS === 'android' && canAskAgain && !wasLastRequestRefused;
+  return status === Location.PermissionStatus.DENIED && !isExpiredGrant;
 }
 
 /** Rounds to about 1 km, which is enough to find the city. */
 export async function requestCoordinates(): Promise<Coordinates | 'denied'> {
   const { status } = await Location.requestForegroundPermissionsAsync();
-  if (status !== Location.PermissionStatus.GRANTED) return 'denied';
+  wasLastRequestRefused = status !== Location.PermissionStatus.GRANTED;
+  if (wasLastRequestRefused) return 'denied';
   const { coords } = await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low });
   return { lat: Number(coords.latitude.toFixed(2)), lng: Number(coords.longitude.toFixed(2)) };
 }

@@ -25,4 +25,7 @@ export const photoFiles: PhotoFiles = {
       if (!photoIds.some((photoId) => entry.name.startsWith(photoId))) entry.delete();
     }
   },
+  removePickedCopy(uri) {
+    if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
+  },
 };

@@ -45,6 +45,7 @@ export async function pickPhotos(
       (photoId) => photoIds.push(photoId),
       getAppServices().reportError,
     );
+    getAppServices().photoFiles.removePickedCopy(asset.uri);
   }
   return { photoIds, unreadableCount: selectedAssets.length - photoIds.length };
 }
