@@ -1,3 +1,4 @@
+import { spawn } from 'node:child_process';
 import { CommandError } from '@tabelou/server/core/errors';
 import which from 'which';
 
@@ -22,23 +23,42 @@ export function findChromium(): string {
   return executablePath;
 }
 
-/** Launch options for a browser that trusts the dev certificate's key; system trust stays as it is. */
-export function getChromiumOptions(spkiHash: string): { executablePath: string; args: string[] } {
-  return {
-    executablePath: findChromium(),
-    args: [`--ignore-certificate-errors-spki-list=${spkiHash}`],
-  };
+/** Trusts the dev certificate's key in this browser alone; system trust stays as it is. */
+function getTrustArgument(spkiHash: string): string {
+  return `--ignore-certificate-errors-spki-list=${spkiHash}`;
 }
 
-/** Tests and benchmarks resolve no name but `localhost`. */
-export function getIsolatedChromiumOptions(
-  spkiHash: string,
-): ReturnType<typeof getChromiumOptions> {
-  const options = getChromiumOptions(spkiHash);
+/** The window closes when this process exits. */
+export function openPhoneWindow(url: string, spkiHash: string, profileDirectory: string): void {
+  const args = [
+    `--app=${url}`,
+    `--user-data-dir=${profileDirectory}`,
+    getTrustArgument(spkiHash),
+    '--window-size=400,820',
+    '--no-first-run',
+    '--no-default-browser-check',
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-sync',
+    // Hides the bar that warns about the trust argument.
+    '--test-type',
+  ];
+  if (process.env.DEV_LOCALE) args.push(`--accept-lang=${process.env.DEV_LOCALE}`);
+  // Chromium's sandbox refuses to run as root.
+  if (process.getuid?.() === 0) args.push('--no-sandbox');
+  const browser = spawn(findChromium(), args, { stdio: 'ignore' });
+  process.once('exit', () => browser.kill());
+}
+
+/** Playwright's launch options for tests and benchmarks, which resolve no name but `localhost`. */
+export function getIsolatedChromiumOptions(spkiHash: string): {
+  executablePath: string;
+  args: string[];
+} {
   return {
-    ...options,
+    executablePath: findChromium(),
     args: [
-      ...options.args,
+      getTrustArgument(spkiHash),
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost',
       '--no-proxy-server',
     ],

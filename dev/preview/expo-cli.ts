@@ -1,4 +1,4 @@
-import { execFile, spawn, type ChildProcess } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
@@ -33,13 +33,17 @@ export async function exportApp(
   );
 }
 
-/** Starts the bundler of the browser preview on a free loopback port. */
-export async function startMetro(): Promise<{ port: number; process: ChildProcess }> {
+/** Starts the bundler of the browser preview until this process exits, and returns its port. */
+export async function startMetro(): Promise<number> {
   const port = await getPort();
   const child = spawn(
     process.execPath,
     [EXPO_CLI_PATH, 'start', '--localhost', '--port', String(port)],
-    { ...getProcessOptions('dev/browser', {}), stdio: ['ignore', 'pipe', 'inherit'] },
+    {
+      // Headless, Expo does not download the React Native DevTools, which a browser does not use.
+      ...getProcessOptions('dev/browser', { EXPO_UNSTABLE_HEADLESS: '1' }),
+      stdio: ['ignore', 'pipe', 'inherit'],
+    },
   );
   process.once('exit', () => child.kill());
   await new Promise<void>((resolve, reject) => {
@@ -49,5 +53,5 @@ export async function startMetro(): Promise<{ port: number; process: ChildProces
     child.stdout.on('data', (output: Buffer) => output.includes('Waiting on') && resolve());
   });
   child.stdout.pipe(process.stdout);
-  return { port, process: child };
+  return port;
 }

@@ -22,7 +22,10 @@ function recordViolations(context, violations) {
 }
 
 export const test = base.extend({
-  /** `sample` is the dev marketplace, `catalogue` has FIPE values and no ads, `empty` has neither. */
+  /**
+   * `sample` is the dev marketplace, and `modified-sample` a copy that no other file shares.
+   * `catalogue` has FIPE values and no ads, and `empty` has neither.
+   */
   dataSet: ['catalogue', { scope: 'worker', option: true }],
 
   stateDirectory: [
@@ -36,10 +39,9 @@ export const test = base.extend({
 
   stack: [
     async ({ dataSet, stateDirectory }, use) => {
-      const settings =
-        dataSet === 'sample'
-          ? { seed: 'sample', fipeSource: 'sample' }
-          : { seed: 'none', fipeSource: null };
+      const settings = dataSet.endsWith('sample')
+        ? { seed: 'sample', fipeSource: 'sample' }
+        : { seed: 'none', fipeSource: null };
       const stack = await startDevStack(process.env.PREVIEW_DIRECTORY, {
         ...settings,
         stateDirectory,
