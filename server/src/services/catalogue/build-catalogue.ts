@@ -1,14 +1,17 @@
+import { setImmediate } from 'node:timers/promises';
 import { fuelSchema, type CatalogueVersion, type Fuel } from '@tabelou/contract';
 import type { FipeVersionRow, YearFuel } from '../../models/fipe-versions';
 import { getBrandDisplayName } from './brands';
 import { deriveModels } from './derive-models';
 import { groupBy } from './group-by';
+import { buildModelIndex, type ModelIndex } from './matching/model-index';
 
 export interface Catalogue {
   /** Sorted by brand, model and version name. */
   versions: CatalogueVersion[];
   versionsByCode: Map<string, CatalogueVersion>;
   yearFuelsByCode: Map<string, YearFuel[]>;
+  modelIndex: ModelIndex;
 }
 
 const { compare: compareNames } = new Intl.Collator('pt-BR', { numeric: true });
@@ -48,16 +51,21 @@ function buildBrandVersions(brand: string, rows: FipeVersionRow[]): CatalogueVer
     );
 }
 
-export function buildCatalogue(rows: FipeVersionRow[]): Catalogue {
+/** Yields to the event loop after each brand, so that other requests are served meanwhile. */
+export async function buildCatalogue(rows: FipeVersionRow[]): Promise<Catalogue> {
   const brandNames = new Set(rows.map((row) => row.brandName));
   const brands = new Map([...brandNames].map((name) => [name, getBrandDisplayName(name)]));
-  const versions = [...groupBy(rows, ({ brandName }) => brands.get(brandName) ?? brandName)]
-    .sort(([left], [right]) => compareNames(left, right))
-    .flatMap(([brand, brandRows]) => buildBrandVersions(brand, brandRows));
+  const rowsByBrand = groupBy(rows, ({ brandName }) => brands.get(brandName) ?? brandName);
+  const versions: CatalogueVersion[] = [];
+  for (const brand of [...rowsByBrand.keys()].sort(compareNames)) {
+    await setImmediate();
+    versions.push(...buildBrandVersions(brand, rowsByBrand.get(brand) ?? []));
+  }
   return {
     versions,
     versionsByCode: new Map(versions.map((version) => [version.fipeCode, version])),
     yearFuelsByCode: new Map(rows.map((row) => [row.fipeCode, row.yearFuels])),
+    modelIndex: await buildModelIndex(versions),
   };
 }
 

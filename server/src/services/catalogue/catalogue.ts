@@ -1,5 +1,6 @@
+import { getTableColumns, sql } from 'drizzle-orm';
 import type { Database, Executor } from '../../core/database';
-import { catalogueRevision, fipeVersions } from '../../models/fipe-versions';
+import { catalogueRevision, fipeVersions, type YearFuel } from '../../models/fipe-versions';
 import type { ServiceContext } from '../context';
 import { buildCatalogue, type Catalogue } from './build-catalogue';
 
@@ -10,6 +11,12 @@ interface Revisioned<Value> {
   value: Value;
 }
 
+// The driver's array parser is several times slower than `JSON.parse`.
+const VERSION_COLUMNS = {
+  ...getTableColumns(fipeVersions),
+  yearFuels: sql<YearFuel[]>`to_json(${fipeVersions.yearFuels})`,
+};
+
 const cataloguesByDatabase = new WeakMap<Database, Revisioned<Catalogue>>();
 // Keyed by executor: transactions that wait for a load through the pool could exhaust that pool.
 const pendingLoadsByExecutor = new WeakMap<Executor, Revisioned<Promise<Catalogue>>>();
@@ -19,10 +26,10 @@ async function loadCatalogue(
   executor: Executor,
   revision: string | undefined,
 ): Promise<Catalogue> {
-  const rows = await executor.select().from(fipeVersions);
+  const catalogue = await buildCatalogue(await executor.select(VERSION_COLUMNS).from(fipeVersions));
   let cached = cataloguesByDatabase.get(database);
   if (!cached || cached.revision !== revision) {
-    cached = { revision, value: buildCatalogue(rows) };
+    cached = { revision, value: catalogue };
     cataloguesByDatabase.set(database, cached);
   }
   return cached.value;

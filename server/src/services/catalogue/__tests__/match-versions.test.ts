@@ -35,7 +35,7 @@ const VERSIONS = {
   constellationHeavy: ['truck', 'VOLKSWAGEN', '31-999 E Constel. 6x4 2p (diesel)'],
 };
 
-const catalogue = buildCatalogue(
+const catalogue = await buildCatalogue(
   Object.values(VERSIONS).map(([type, brandName, versionName, modelYears = [2020]], index) => ({
     fipeCode: buildFipeCode(String(990_000 + index)),
     type,

@@ -1,6 +1,6 @@
+import { setImmediate } from 'node:timers/promises';
 import type { CatalogueVersion, VehicleType } from '@tabelou/contract';
 import { BRAND_ALIASES } from '../brands';
-import type { Catalogue } from '../build-catalogue';
 import { expandTemplate } from '../expand-template';
 import { groupBy } from '../group-by';
 import { parseTerms } from './parse-terms';
@@ -35,7 +35,8 @@ const ALIAS_RULES: Record<VehicleType, [pattern: RegExp, alias: string][]> = {
   ],
 };
 
-const indexesByCatalogue = new WeakMap<Catalogue, ModelIndex>();
+/** Other requests are served between batches of this many models. */
+const MODEL_BATCH_SIZE = 50;
 
 function toKey(name: string): string {
   return parseTerms(name).words.reduce((key, word) => key + word.text, '');
@@ -68,14 +69,15 @@ function listAliasKeys({ type, versions }: IndexedModel): string[] {
   return [...aliases].map(toKey).filter((key) => key.length > 1 && !GENERIC_MODEL_WORDS.has(key));
 }
 
-function buildModelIndex(catalogue: Catalogue): ModelIndex {
+export async function buildModelIndex(allVersions: CatalogueVersion[]): Promise<ModelIndex> {
   const brandsByKey = new Map([...BRAND_ALIASES].map(([alias, brand]) => [toKey(alias), brand]));
-  for (const brand of new Set(catalogue.versions.map((version) => version.brand))) {
+  for (const brand of new Set(allVersions.map((version) => version.brand))) {
     brandsByKey.set(toKey(brand), brand);
   }
   const modelsByKey = new Map<string, IndexedModel[]>();
-  const groups = groupBy(catalogue.versions, (item) => `${item.type}|${item.brand}|${item.model}`);
-  for (const versions of groups.values()) {
+  const groups = groupBy(allVersions, (item) => `${item.type}|${item.brand}|${item.model}`);
+  for (const [index, versions] of [...groups.values()].entries()) {
+    if (index % MODEL_BATCH_SIZE === 0) await setImmediate();
     if (!versions[0]) continue;
     const { type, brand, model: name } = versions[0];
     const model = { type, brand, name, versions };
@@ -84,10 +86,4 @@ function buildModelIndex(catalogue: Catalogue): ModelIndex {
     }
   }
   return { brandsByKey, modelsByKey };
-}
-
-export function getModelIndex(catalogue: Catalogue): ModelIndex {
-  const index = indexesByCatalogue.get(catalogue) ?? buildModelIndex(catalogue);
-  indexesByCatalogue.set(catalogue, index);
-  return index;
 }

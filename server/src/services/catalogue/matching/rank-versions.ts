@@ -6,7 +6,6 @@ import {
 } from '@tabelou/contract';
 import type { Catalogue } from '../build-catalogue';
 import { findMentions, type ModelMention } from './find-mentions';
-import { getModelIndex } from './model-index';
 import { parseTerms, type Terms } from './parse-terms';
 import { scoreVersion } from './score-version';
 
@@ -66,7 +65,7 @@ export function rankVersions(
   const scoresByVersion = new Map<CatalogueVersion, number>();
   let firstMention: ModelMention | undefined;
 
-  for (const mention of findMentions(getModelIndex(catalogue), terms.words, type)) {
+  for (const mention of findMentions(catalogue.modelIndex, terms.words, type)) {
     const { key, start, model, brandRun } = mention;
     const certainty = classifyMention(mention, terms, hints);
     const isLater = firstMention !== undefined && start >= firstMention.end;

@@ -31,8 +31,8 @@ const changesArbitrary = fc.record(
   { requiredKeys: [] },
 );
 
-it('keeps status, price, sale and first publication consistent through any sequence of edits', () => {
-  const catalogue = buildCatalogue([]);
+it('keeps status, price, sale and first publication consistent through any sequence of edits', async () => {
+  const catalogue = await buildCatalogue([]);
   fc.assert(
     fc.property(fc.array(changesArbitrary, { minLength: 20 }), (sequence) => {
       let vehicle = DRAFT;
