@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import type { Executor } from '../../core/database';
 import { fipeTables, referenceValues } from '../../models/reference-values';
 import { shiftMonth } from './months';
-import { formatValueKey, groupByValueKey, type ValueKey } from './value-key';
+import { groupByValueKey, listDistinctKeys, type ValueKey } from './value-key';
 
 const EXPIRY_HOURS = 30 * 24;
 
@@ -71,7 +71,7 @@ export async function findCurrentRows(
   if (keys.length === 0) return new Map();
   const statement = statementsByExecutor.get(executor) ?? prepareStatement(executor);
   statementsByExecutor.set(executor, statement);
-  const distinctKeys = [...new Map(keys.map((key) => [formatValueKey(key), key])).values()];
+  const distinctKeys = listDistinctKeys(keys);
   const today = getBusinessDate(now);
   const rows = await statement.execute({
     fipeCodes: distinctKeys.map((key) => key.fipeCode),

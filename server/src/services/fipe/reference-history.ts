@@ -4,28 +4,59 @@ import {
   type PriceLevel,
   type ReferenceHistoryPoint,
 } from '@tabelou/contract';
-import { and, between, eq, or } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Executor } from '../../core/database';
 import { referenceValues, type ReferenceValueRow } from '../../models/reference-values';
 import type { VehicleRow } from '../../models/vehicles';
 import type { ServiceContext } from '../context';
+import type { CurrentRow } from './current-rows';
 import { lookUpValues, type LookupResult, type VehicleIdentity } from './lookup';
 import { shiftMonth } from './months';
 import type { PricedVehicle } from './price-comparisons';
-import { formatValueKey, groupByValueKey } from './value-key';
+import { formatValueKey, groupByValueKey, listDistinctKeys } from './value-key';
 
 const HISTORY_MONTH_COUNT = 12;
+
+type HistoryRow = Omit<ReferenceValueRow, 'isInTable' | 'fetchedAt'>;
 
 /** A series keeps to one fuel, except where FIPE relabelled the fuel of a key's only row. */
 function selectSeries(
   { value, isOnlyFuel }: LookupResult,
-  rowsByKey: Map<string, ReferenceValueRow[]>,
-): ReferenceValueRow[] {
+  rowsByKey: Map<string, HistoryRow[]>,
+): HistoryRow[] {
   if (!value) return [];
   const rows = rowsByKey.get(formatValueKey(value)) ?? [];
-  const isOnlyRowOfMonth = (row: ReferenceValueRow): boolean =>
+  const isOnlyRowOfMonth = (row: HistoryRow): boolean =>
     rows.every((other) => other === row || other.referenceMonth !== row.referenceMonth);
   return rows.filter((row) => row.fuel === value.fuel || (isOnlyFuel && isOnlyRowOfMonth(row)));
+}
+
+/** One index scan per key. A plain join would hash the whole table for a dealer's stock. */
+async function findHistoryRows(executor: Executor, values: CurrentRow[]): Promise<HistoryRow[]> {
+  const keys = listDistinctKeys(values);
+  if (keys.length === 0) return [];
+  const history = executor
+    .select()
+    .from(referenceValues)
+    .where(
+      sql`(fipe_code, model_year) = (requested.fipe_code, requested.model_year)
+        and reference_month between first_month and last_month`,
+    )
+    .orderBy(referenceValues.referenceMonth)
+    .as('history');
+  const { fipeCode, modelYear, fuel, referenceMonth, valueCentavos, createdAt } = history;
+  return executor
+    .select({ fipeCode, modelYear, fuel, referenceMonth, valueCentavos, createdAt })
+    .from(
+      sql`unnest(
+        ${sql.param(keys.map((key) => key.fipeCode))}::text[],
+        ${sql.param(keys.map((key) => key.modelYear))}::smallint[],
+        ${sql.param(keys.map((key) => shiftMonth(key.referenceMonth, 1 - HISTORY_MONTH_COUNT)))}::text[],
+        ${sql.param(keys.map((key) => key.referenceMonth))}::text[]
+      ) as requested (fipe_code, model_year, first_month, last_month)`,
+    )
+    .crossJoinLateral(history)
+    .orderBy(referenceMonth);
 }
 
 /** Returns each vehicle's rows, oldest first, in the 12 months that end with its current value. */
@@ -33,29 +64,10 @@ async function findSeries(
   context: ServiceContext,
   executor: Executor,
   vehicles: VehicleIdentity[],
-): Promise<ReferenceValueRow[][]> {
+): Promise<HistoryRow[][]> {
   const results = await lookUpValues(context, executor, vehicles);
-  const conditions = results
-    .flatMap((result) => result.value ?? [])
-    .map(({ fipeCode, modelYear, referenceMonth }) =>
-      and(
-        eq(referenceValues.fipeCode, fipeCode),
-        eq(referenceValues.modelYear, modelYear),
-        between(
-          referenceValues.referenceMonth,
-          shiftMonth(referenceMonth, 1 - HISTORY_MONTH_COUNT),
-          referenceMonth,
-        ),
-      ),
-    );
-  if (conditions.length === 0) return results.map(() => []);
-  const rowsByKey = groupByValueKey(
-    await executor
-      .select()
-      .from(referenceValues)
-      .where(or(...conditions))
-      .orderBy(referenceValues.referenceMonth),
-  );
+  const values = results.flatMap((result) => result.value ?? []);
+  const rowsByKey = groupByValueKey(await findHistoryRows(executor, values));
   return results.map((result) => selectSeries(result, rowsByKey));
 }
 

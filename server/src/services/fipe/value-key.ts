@@ -11,6 +11,10 @@ export function formatValueKey({ fipeCode, modelYear }: ValueKey): string {
   return `${fipeCode}/${modelYear}`;
 }
 
+export function listDistinctKeys<Key extends ValueKey>(keys: Key[]): Key[] {
+  return [...new Map(keys.map((key) => [formatValueKey(key), key])).values()];
+}
+
 export function groupByValueKey<Row extends ValueKey>(rows: Row[]): Map<string, Row[]> {
   const groups = new Map<string, Row[]>();
   for (const row of rows) {

@@ -12,6 +12,7 @@ import { vehicles, type VehicleRow } from '../../models/vehicles';
 import type { ServiceContext } from '../context';
 import { findPreviousPriceLevels } from '../fipe/reference-history';
 import { getAccessQuery } from '../photos/photo-urls';
+import { PRICING_COLUMNS } from '../search/difference-percents';
 import { buildVehicleSummaries, type VehicleSummary } from './ad-summaries';
 import { buildCreationCursorCondition } from './creation-cursor';
 import { getDaysInStock } from './days-in-stock';
@@ -61,7 +62,11 @@ async function countByStatus(
 }
 
 async function findLevelChangedIds(context: ServiceContext, ownerId: string): Promise<string[]> {
-  const ads = await context.database.select().from(vehicles).where(buildActiveAdCondition(ownerId));
+  const { id, status, publishedAt } = vehicles;
+  const ads = await context.database
+    .select({ id, status, publishedAt, ...PRICING_COLUMNS })
+    .from(vehicles)
+    .where(buildActiveAdCondition(ownerId));
   const previousPriceLevels = await findPreviousPriceLevels(context, context.database, ads);
   return ads.filter((_, index) => previousPriceLevels[index]).map((ad) => ad.id);
 }
