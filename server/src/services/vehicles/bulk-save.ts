@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   createVehicleRequestSchema,
   vehicleFieldsSchema,
@@ -20,11 +21,13 @@ import { findOwnVehicles, indexById, isVehicle } from './vehicle-store';
 type BulkRow = { id: string } & Record<string, unknown>;
 
 /** A row that is only free text gets the brand and model that publishing needs, but no FIPE code. */
-function fillBrandAndModel(
+async function fillBrandAndModel(
   catalogue: Catalogue,
   draft: CreateVehicleRequest,
-): CreateVehicleRequest {
+): Promise<CreateVehicleRequest> {
   if (!draft.version || draft.fipeCode || draft.brand || draft.model) return draft;
+  // Matching is synchronous; other requests are served between rows.
+  await setImmediate();
   const [match] = matchVersions(catalogue, { type: draft.type, q: draft.version }, 1);
   return match ? { ...draft, brand: match.brand, model: match.model } : draft;
 }
@@ -40,7 +43,7 @@ async function createFromRows(
   const draftsById = new Map<string, CreateVehicleRequest>();
   for (const row of rows) {
     const { data, error } = createVehicleRequestSchema.safeParse(row);
-    if (data) draftsById.set(row.id, fillBrandAndModel(catalogue, data));
+    if (data) draftsById.set(row.id, await fillBrandAndModel(catalogue, data));
     else refusals.push({ vehicleId: row.id, error: createSchemaError(error, 'row').toResponse() });
   }
   const results = await createDrafts(context, transaction, owner, [...draftsById.values()]);

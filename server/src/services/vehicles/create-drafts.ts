@@ -11,6 +11,7 @@ import type { ServiceContext } from '../context';
 import { applyVehicleChanges } from './vehicle-changes';
 import { buildOwnVehicle } from './vehicle-detail';
 import {
+  buildRowSource,
   findOwnVehicles,
   indexById,
   isVehicle,
@@ -69,7 +70,11 @@ async function insertDrafts(transaction: Transaction, rows: VehicleRow[]): Promi
   );
   const newRows = rows.filter((row) => !deletedRows.has(row.id));
   if (newRows.length === 0) return [];
-  return transaction.insert(vehicles).values(newRows).onConflictDoNothing().returning();
+  return transaction
+    .insert(vehicles)
+    .select(buildRowSource(newRows))
+    .onConflictDoNothing()
+    .returning();
 }
 
 /**

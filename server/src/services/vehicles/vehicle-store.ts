@@ -9,11 +9,16 @@ import { syncAdSearch } from '../search/sync-ad-search';
 /** One vehicle's outcome in a batch, where a refusal does not stop the others. */
 export type VehicleResult = VehicleRow | ApiError;
 
+const STORED_COLUMNS = Object.entries(getTableColumns(vehicles)).filter(
+  ([, column]) => !column.generated,
+);
+
 /** Makes an upsert overwrite every stored column with the value of the proposed row. */
 const PROPOSED_VALUES = Object.fromEntries(
-  Object.entries(getTableColumns(vehicles))
-    .filter(([, column]) => !column.primary && !column.generated)
-    .map(([name]) => [name, sql`excluded.${sql.identifier(toSnakeCase(name))}`]),
+  STORED_COLUMNS.filter(([, column]) => !column.primary).map(([name]) => [
+    name,
+    sql`excluded.${sql.identifier(toSnakeCase(name))}`,
+  ]),
 );
 
 export function isVehicle(result: VehicleResult): result is VehicleRow {
@@ -58,6 +63,15 @@ export function indexById<Row extends { id: string }>(rows: Row[]): Map<string, 
   return new Map(rows.map((row) => [row.id, row]));
 }
 
+/** The source of an insert, with one array per column. Drizzle's `values` is slow for a bulk action. */
+export function buildRowSource(rows: VehicleRow[]): SQL {
+  const arrays = STORED_COLUMNS.map(([name, column]) => {
+    const values = rows.map((row) => row[name as keyof VehicleRow]);
+    return sql`${sql.param(values)}::${sql.raw(column.getSQLType())}[]`;
+  });
+  return sql`select * from unnest${arrays}`;
+}
+
 /** Writes changed rows in one statement. The caller read them under their owner's lock. */
 export async function saveVehicles(
   context: ServiceContext,
@@ -68,7 +82,7 @@ export async function saveVehicles(
   const updatedAt = context.getNow();
   const savedRows = await transaction
     .insert(vehicles)
-    .values(rows.map((row) => ({ ...row, updatedAt })))
+    .select(buildRowSource(rows.map((row) => ({ ...row, updatedAt }))))
     .onConflictDoUpdate({ target: vehicles.id, set: PROPOSED_VALUES })
     .returning();
   await syncAdSearch(context, transaction, [...indexById(rows).keys()]);
