@@ -1,6 +1,7 @@
 import { getBusinessDate } from '@tabelou/contract';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../../core/database';
+import { runConcurrently } from '../../core/run-concurrently';
 import { opportunityQuotas } from '../../models/alerts';
 import { users } from '../../models/users';
 import type { ServiceContext } from '../context';
@@ -11,6 +12,7 @@ import { getDealerStock, type DealerStock } from './dealer-stock';
 import { findOpportunities } from './opportunities';
 
 const DAILY_OPPORTUNITY_LIMIT = 20;
+const CONCURRENT_DEALER_COUNT = 3;
 
 interface DealerResult {
   raisedCounts: AlertCounts;
@@ -90,13 +92,13 @@ export async function generateAlerts(context: ServiceContext): Promise<Record<st
     .from(users)
     .where(buildPaidPlanCondition(context.getNow()));
   const totals = { idleCount: 0, opportunityCount: 0, resolvedCount: 0, pushCount: 0 };
-  for (const { id } of dealers) {
+  await runConcurrently(dealers, CONCURRENT_DEALER_COUNT, async ({ id }) => {
     const result = await updateDealerAlerts(context, id);
-    if (!result) continue;
+    if (!result) return;
     totals.idleCount += result.raisedCounts.idle;
     totals.opportunityCount += result.raisedCounts.opportunity;
     totals.resolvedCount += result.resolvedCount;
     if (await sendPush(context, result)) totals.pushCount++;
-  }
+  });
   return { dealerCount: dealers.length, ...totals };
 }

@@ -1,9 +1,9 @@
 import { MAX_PHOTO_BYTES } from '@tabelou/contract';
 import { and, eq } from 'drizzle-orm';
-import pLimit from 'p-limit';
 import type { Executor } from '../../core/database';
 import { ApiError } from '../../core/errors';
 import { enqueueJob } from '../../core/job-queue';
+import { runConcurrently } from '../../core/run-concurrently';
 import { importJobs, importPhotos, type ImportPhotoRow } from '../../models/imports';
 import { groupBy } from '../catalogue/group-by';
 import type { ServiceContext } from '../context';
@@ -58,19 +58,14 @@ export async function fetchPhotoBatch(
     .limit(BATCH_SIZE);
 
   const session = context.pageFetcher.createSession(AbortSignal.timeout(IMPORT_TIMEOUT_MS));
-  const limitConcurrency = pLimit(MAX_CONCURRENT_REQUEST_COUNT);
   let storedCount = 0;
   // One vehicle's photos are added in sequence, which keeps the site's order.
-  const results = await Promise.allSettled(
-    [...groupBy(rows, ({ photo }) => photo.vehicleId).values()].map((vehicleRows) =>
-      limitConcurrency(async () => {
-        for (const { photo, ownerId } of vehicleRows) {
-          if (await fetchPhoto(context, session, ownerId, photo)) storedCount++;
-        }
-      }),
-    ),
-  );
-  for (const result of results) if (result.status === 'rejected') throw result.reason;
+  const rowGroups = groupBy(rows, ({ photo }) => photo.vehicleId).values();
+  await runConcurrently(rowGroups, MAX_CONCURRENT_REQUEST_COUNT, async (vehicleRows) => {
+    for (const { photo, ownerId } of vehicleRows) {
+      if (await fetchPhoto(context, session, ownerId, photo)) storedCount++;
+    }
+  });
 
   if (rows.length === BATCH_SIZE) await enqueuePhotoFetch(context.database, importId);
   return { storedCount, failedCount: rows.length - storedCount };
