@@ -31,7 +31,7 @@ function encodeVariant(
     .autoOrient()
     .resize(edgeLength, edgeLength, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 80, progressive: true })
+    .jpeg({ quality: 80 })
     .toBuffer({ resolveWithObject: true });
 }
 
