@@ -174,7 +174,10 @@ test('radius is disabled when location is denied', async ({ page, context }) => 
   await expect(page.getByRole('checkbox', { name: /^100/ })).toBeDisabled();
 });
 
-test('scrolling loads every page', async ({ page, stack }) => {
+test('scrolling loads every page, Back keeps the position, and a new search resets it', async ({
+  page,
+  stack,
+}) => {
   const { user } = await createAccount(stack);
   const fieldSets = Array.from({ length: 45 }, (_, index) => ({
     version: `Version ${index}`,
@@ -187,6 +190,11 @@ test('scrolling loads every page', async ({ page, stack }) => {
     await page.mouse.wheel(0, 4000);
     await expect(page.getByText('Version 44')).toBeVisible({ timeout: 300 });
   }).toPass();
+
+  await page.getByText('Version 44').click();
+  await expect(getHeading(page, 'Fiat Argo')).toBeVisible();
+  await pressButton(page, 'Back');
+  await expect(page.getByText('Version 44')).toBeInViewport();
 
   await page.getByRole('searchbox').fill('argo');
   await expect(page.getByText('Version 0')).toBeInViewport();

@@ -23,6 +23,11 @@
       * {
         scrollbar-width: none;
       }
+      /* A covered screen keeps its layout, as on a phone. A list of zero-height cards loads every page. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
