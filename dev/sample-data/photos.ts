@@ -1,4 +1,4 @@
-import { groupBy } from '@tabelou/server/services/catalogue/group-by';
+import { groupBy } from '@tabelou/server/core/group-by';
 import { getPhotoFileName } from '@tabelou/server/services/photos/photo-files';
 import type { PhotoStorage } from '@tabelou/server/services/photos/photo-storage';
 import sharp from 'sharp';

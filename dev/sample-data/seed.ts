@@ -5,7 +5,7 @@ import { favorites } from '@tabelou/server/models/favorites';
 import { photos } from '@tabelou/server/models/photos';
 import { users, type UserRow } from '@tabelou/server/models/users';
 import { vehicles } from '@tabelou/server/models/vehicles';
-import { formatVehicleTitle } from '@tabelou/server/services/alerts/dealer-stock';
+import { formatVehicleTitle } from '@tabelou/server/services/vehicles/vehicle-title';
 import type { ServiceContext } from '@tabelou/server/services/context';
 import { syncFipeTables } from '@tabelou/server/services/fipe/sync-tables';
 import { syncAdSearch } from '@tabelou/server/services/search/sync-ad-search';

@@ -9,16 +9,23 @@ const PUBLISH_REQUIRED_FIELDS = [
   'askingPrice',
   'cityId',
 ] as const;
-/** Delivery mileage: a vehicle past it is used, and the higher 0 km value would flatter its badge. */
+// A vehicle past either limit is not new, and the higher 0 km value would give it a wrong badge.
+const MAX_ZERO_KM_AGE = 2;
 const MAX_ZERO_KM_DISTANCE = 500;
 
 /** Returns what keeps a vehicle from being an active ad; an empty result means it can be one. */
-export function findPublishErrors(vehicle: VehicleFields, photoCount: number): FieldErrors {
+export function findPublishErrors(
+  vehicle: VehicleFields,
+  photoCount: number,
+  today: string,
+): FieldErrors {
   const fields: FieldErrors = {};
   for (const name of PUBLISH_REQUIRED_FIELDS) {
     if (vehicle[name] === null || vehicle[name] === undefined) fields[name] = 'required';
   }
   if (vehicle.askingPrice === 0) fields.askingPrice = 'too_small';
+  const age = Number(today.slice(0, 4)) - (vehicle.modelYear ?? Infinity);
+  if (vehicle.zeroKm && age > MAX_ZERO_KM_AGE) fields.modelYear = 'not_zero_km';
   if (photoCount === 0) fields.photos = 'required';
   return fields;
 }

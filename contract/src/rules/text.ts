@@ -7,3 +7,8 @@ export function normalizeText(text: string): string {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+/** Equal for spellings of a name that differ in case, accents, spaces or punctuation. */
+export function getNameKey(name: string): string {
+  return normalizeText(name).replace(/[^\p{L}\d]/gu, '');
+}

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createQueryNumberSchema, createTextSchema } from './common';
+import { createTextSchema } from './common';
 
 // prettier-ignore
 export const stateSchema = z.enum([
@@ -19,8 +19,17 @@ export type City = z.infer<typeof citySchema>;
 
 export const cityQuerySchema = z.object({ q: createTextSchema(100).default('') });
 
-export const coordinatesQuerySchema = z.object({
-  lat: createQueryNumberSchema(z.number().min(-90).max(90)),
-  lng: createQueryNumberSchema(z.number().min(-180).max(180)),
+const degreesSchema = z
+  .string()
+  .regex(/^-?\d+(\.\d+)?$/)
+  .transform(Number);
+
+export const locationQuerySchema = z.object({
+  lat: degreesSchema.pipe(z.number().min(-90).max(90)),
+  lng: degreesSchema.pipe(z.number().min(-180).max(180)),
+  name: createTextSchema(100)
+    .optional()
+    .describe("The city that the device's geocoder gave; a nearby city of this name wins"),
 });
-export type Coordinates = z.infer<typeof coordinatesQuerySchema>;
+export type LocationQuery = z.infer<typeof locationQuerySchema>;
+export type Coordinates = Pick<City, 'lat' | 'lng'>;

@@ -41,10 +41,11 @@ export function createNormalizedTextSchema(
     .overwrite((text) => normalize(text) ?? text);
 }
 
-/** Reads a query-string parameter as a number; an empty string is refused, not read as 0. */
+/** Reads a query-string parameter as a number. It refuses "" and "50.000" rather than read 0 and 50. */
 export function createQueryNumberSchema(schema: z.ZodType<number>): z.ZodType<number> {
   return z.preprocess(
-    (value) => (typeof value === 'string' && /^-?\d+(\.\d+)?$/.test(value) ? Number(value) : value),
+    (value) =>
+      typeof value === 'string' && /^-?\d+(\.\d\d?)?$/.test(value) ? Number(value) : value,
     schema,
   );
 }

@@ -6,7 +6,7 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { fetchNearestCity } from '@/services/api/cities.api';
-import { isLocationDenied, requestCoordinates } from '@/services/device/location';
+import { isLocationDenied, requestLocation } from '@/services/device/location';
 
 const PERMISSION_KEY = ['location-denied'];
 
@@ -24,10 +24,10 @@ export function useDeviceCity(
   return useMutation({
     meta: { showsOwnError: true },
     async mutationFn() {
-      const coordinates = await requestCoordinates();
-      queryClient.setQueryData(PERMISSION_KEY, coordinates === 'denied');
-      if (coordinates === 'denied') return 'denied';
-      onFound(await fetchNearestCity(coordinates));
+      const location = await requestLocation();
+      queryClient.setQueryData(PERMISSION_KEY, location === 'denied');
+      if (location === 'denied') return 'denied';
+      onFound(await fetchNearestCity(location));
       return 'found';
     },
   });

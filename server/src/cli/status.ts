@@ -15,10 +15,14 @@ function describeProvider(state: ProviderState): string {
 }
 
 function describeCertificate(certFile: string, now: Date): string {
-  const expiresAt = new Date(readCertificateFile('TLS_CERT_FILE', certFile)[1].validTo);
-  return expiresAt > now
-    ? `expires ${expiresAt.toISOString()} (in ${differenceInDays(expiresAt, now)} days)`
-    : `EXPIRED ${expiresAt.toISOString()}`;
+  try {
+    const expiresAt = new Date(readCertificateFile('TLS_CERT_FILE', certFile)[1].validTo);
+    return expiresAt > now
+      ? `expires ${expiresAt.toISOString()} (in ${differenceInDays(expiresAt, now)} days)`
+      : `EXPIRED ${expiresAt.toISOString()}`;
+  } catch (error) {
+    return (error as Error).message;
+  }
 }
 
 export async function describeStatus(context: ServiceContext, certFile?: string): Promise<string> {

@@ -36,3 +36,12 @@ export function createWorkerLogger(logger: Logger): WorkerLogger {
     logger[['error', 'warning'].includes(level) ? 'warn' : 'debug'](message);
   });
 }
+
+/** The key merges runs that wait; the queue keeps two instances from running one job at once. */
+export function getSingletonOptions(jobName: string): { jobKey: string; queueName: string } {
+  return { jobKey: jobName, queueName: jobName };
+}
+
+export function enqueueSingletonJob(executor: Executor, jobName: string): Promise<void> {
+  return enqueueJob(executor, jobName, {}, getSingletonOptions(jobName));
+}

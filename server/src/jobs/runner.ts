@@ -1,7 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { parseCronItems, run, type Runner, type Task, type WorkerEvents } from 'graphile-worker';
-import { createWorkerLogger, enqueueJob } from '../core/job-queue';
+import { createWorkerLogger, enqueueSingletonJob, getSingletonOptions } from '../core/job-queue';
 import { serializeError } from '../core/logger';
 import type { ServiceContext } from '../services/context';
 import { recordHeartbeat, unlockAbandonedJobs } from '../services/job-queue/job-locks';
@@ -15,11 +15,6 @@ const HEARTBEATS_PER_TIMEOUT = 6;
 interface JobRunner {
   /** Takes no further job and waits for the running ones. */
   stop(): Promise<void>;
-}
-
-/** The key merges runs that wait; the queue keeps two instances from running one job at once. */
-function getSingletonOptions({ name }: Job): { jobKey: string; queueName: string } {
-  return { jobKey: name, queueName: name };
 }
 
 /** Runs queued and scheduled jobs, and takes over those of an instance that died. */
@@ -55,7 +50,7 @@ export async function startJobRunner(
 
   function startWorker(): Promise<Runner> {
     const cronItems = jobs.flatMap((job) => {
-      const options = { ...getSingletonOptions(job), backfillPeriod: CATCH_UP_PERIOD_MS };
+      const options = { ...getSingletonOptions(job.name), backfillPeriod: CATCH_UP_PERIOD_MS };
       return job.schedule ? [{ task: job.name, match: job.schedule, options }] : [];
     });
     return run({
@@ -88,7 +83,7 @@ export async function startJobRunner(
   }
 
   for (const job of jobs.filter(({ runsAtStart }) => runsAtStart)) {
-    await enqueueJob(database, job.name, {}, getSingletonOptions(job));
+    await enqueueSingletonJob(database, job.name);
   }
   runner = await startWorker();
   const supervision = superviseWorker();

@@ -1,7 +1,7 @@
 import {
   cityQuerySchema,
   citySchema,
-  coordinatesQuerySchema,
+  locationQuerySchema,
   createPageSchema,
 } from '@tabelou/contract';
 import etag from '@fastify/etag';
@@ -32,7 +32,7 @@ export const citiesRouter: Router = async (app) => {
     {
       schema: {
         summary: 'Find the municipality nearest to a point, which is neither stored nor logged',
-        querystring: coordinatesQuerySchema,
+        querystring: locationQuerySchema,
         response: { 200: citySchema },
       },
     },

@@ -1,4 +1,4 @@
-import { normalizeText, type Page } from '@tabelou/contract';
+import { getNameKey, type Page } from '@tabelou/contract';
 import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,10 +21,6 @@ interface ListSource<Item> {
   initialText?: string;
 }
 
-function toComparableText(text: string): string {
-  return normalizeText(text).replace(/\W/g, '');
-}
-
 function SearchableList<Item>({
   queryKey,
   fetchItems,
@@ -42,9 +38,9 @@ function SearchableList<Item>({
     queryFn: () => fetchItems(remoteText),
     placeholderData: keepPreviousData,
   });
-  const words = isSearchedRemotely ? [] : text.split(' ').map(toComparableText);
+  const words = isSearchedRemotely ? [] : text.split(' ').map(getNameKey);
   const items = query.data?.items.filter((item) =>
-    words.every((word) => toComparableText(describeItem(item).label).includes(word)),
+    words.every((word) => getNameKey(describeItem(item).label).includes(word)),
   );
 
   return (

@@ -98,7 +98,7 @@ export const fieldErrors = {
   too_long: 'Too long',
   future_date: 'Cannot be in the future',
   before_acquisition: 'Cannot be before the acquisition',
-  not_zero_km: 'Too high for a 0 km vehicle',
+  not_zero_km: 'Does not fit a 0 km vehicle',
   catalogue_mismatch: 'Does not match the FIPE version',
 };
 

@@ -90,7 +90,7 @@ export const fieldErrors = {
   too_long: 'Muito longo',
   future_date: 'Não pode ser no futuro',
   before_acquisition: 'Não pode ser antes da entrada',
-  not_zero_km: 'Muito alto para um veículo 0 km',
+  not_zero_km: 'Não combina com um veículo 0 km',
   catalogue_mismatch: 'Não bate com a versão FIPE',
 };
 

@@ -106,9 +106,10 @@ export function toVehicleFormValues({
 
 /** Applies the rules that span fields, and those of an active ad when `isForAd` is set. */
 export function findDraftErrors({ fields, photos }: VehicleDraft, isForAd: boolean): FieldErrors {
+  const today = getBusinessDate(new Date());
   return {
-    ...(isForAd && findPublishErrors(fields, photos.length)),
-    ...findConsistencyErrors(fields, getBusinessDate(new Date())),
+    ...(isForAd && findPublishErrors(fields, photos.length, today)),
+    ...findConsistencyErrors(fields, today),
   };
 }
 

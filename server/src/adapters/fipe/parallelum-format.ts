@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   fuelParser,
   priceParser,
+  PROVIDER_ZERO_KM_YEAR,
   referenceMonthParser,
   type CellParser,
 } from '../../services/fipe-table-file/cell-parsers';
@@ -33,7 +34,7 @@ export function buildYearsPath(fipeCode: string): string | null {
 }
 
 export function toProviderYear(modelYear: number): number {
-  return modelYear === ZERO_KM_YEAR ? 32_000 : modelYear;
+  return modelYear === ZERO_KM_YEAR ? PROVIDER_ZERO_KM_YEAR : modelYear;
 }
 
 function createParsedTextSchema<Value>(parser: CellParser<Value>): z.ZodType<Value> {

@@ -223,14 +223,12 @@ describe('every route', () => {
       const fixture = await createFixture(randomUUID(), 'annual');
       // The plan lets this user past every 402, so that only ownership can refuse them.
       const stranger = await signInUser(testApp, { name: callerName, plan: 'annual' });
-      await database
-        .insert(alerts)
-        .values({
-          userId: stranger.user.id,
-          vehicleId: fixture.ad.id,
-          kind: 'opportunity',
-          createdAt: NOW,
-        });
+      await database.insert(alerts).values({
+        userId: stranger.user.id,
+        vehicleId: fixture.ad.id,
+        kind: 'opportunity',
+        createdAt: NOW,
+      });
       await stranger.post('/auth/sign-out');
       const clientFactories = {
         guest: () => testApp.guest,

@@ -12,6 +12,10 @@ it.each([
   ['sao pau', 'São Paulo', 'SP'],
   ['FLORIANÓPOLIS', 'Florianópolis', 'SC'],
   ['Bom Jesus - RS', 'Bom Jesus', 'RS'],
+  ['ji parana', 'Ji-Paraná', 'RO'],
+  ['santa barbara d’oeste', "Santa Bárbara d'Oeste", 'SP'],
+  ['rio', 'Rio Branco', 'AC'],
+  ['itu', 'Itu', 'SP'],
   ['Campinas/SP', 'Campinas', 'SP'],
   ['UBERLÂNDIA (MG)', 'Uberlândia', 'MG'],
 ])('finds %j first', async (q, name, state) => {
@@ -26,6 +30,13 @@ it.each([
 ])('finds the city at %d, %d', async (lat, lng, state, name) => {
   const response = await app.inject(`/cities/nearest?lat=${lat}&lng=${lng}`);
   expect(response.json()).toMatchObject({ name, state });
+});
+
+it("prefers the geocoder's city, if it is nearby, to the nearest centre", async () => {
+  const findCityName = async (name) =>
+    (await app.inject(`/cities/nearest?lat=-23.601&lng=-46.72&name=${name}`)).json().name;
+  expect(await findCityName('Sao Paulo')).toBe('São Paulo');
+  expect(await findCityName('Manaus')).toBe('Taboão da Serra');
 });
 
 it('finds no city for a point outside Brazil', async () => {

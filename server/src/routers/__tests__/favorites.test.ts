@@ -61,15 +61,13 @@ it('keeps no text that the seller typed', async () => {
 
 it('pages newest first', async () => {
   const ads = await insertVehicles(testApp.context, seller.user.id, Array(25).fill({}));
-  await testApp.context.database
-    .insert(favorites)
-    .values(
-      ads.map((ad, index) => ({
-        userId: buyer.user.id,
-        vehicleId: ad.id,
-        createdAt: new Date(index),
-      })),
-    );
+  await testApp.context.database.insert(favorites).values(
+    ads.map((ad, index) => ({
+      userId: buyer.user.id,
+      vehicleId: ad.id,
+      createdAt: new Date(index),
+    })),
+  );
   const firstPage = (await buyer.get('/favorites')).json();
   const lastPage = (await buyer.get(`/favorites?cursor=${firstPage.nextCursor}`)).json();
   const listedIds = [...firstPage.items, ...lastPage.items].map((item) => item.ad.id);

@@ -1,11 +1,13 @@
 import type { UpdateProfileRequest, User } from '@tabelou/contract';
 import { eq, or, sql } from 'drizzle-orm';
-import { enqueueJob } from '../../core/job-queue';
+import { createValidationError } from '../../core/errors';
+import { enqueueSingletonJob } from '../../core/job-queue';
 import { users, type UserRow } from '../../models/users';
+import { vehicles } from '../../models/vehicles';
 import { getCity } from '../cities/cities';
 import type { ServiceContext } from '../context';
 import { purgeDetachedPhotos } from '../photos/photo-files';
-import { deleteVehicleRows } from '../vehicles/vehicle-store';
+import { buildActiveAdCondition, deleteVehicleRows } from '../vehicles/vehicle-store';
 import { runWithUserLock, toUser, updateUser } from './users';
 
 export async function updateProfile(
@@ -14,6 +16,10 @@ export async function updateProfile(
   changes: UpdateProfileRequest,
 ): Promise<User> {
   if (Object.keys(changes).length === 0) return toUser(context, user);
+  const removesPhone = changes.contactPhone === null && user.contactPhone !== null;
+  if (removesPhone && (await context.database.$count(vehicles, buildActiveAdCondition(user.id)))) {
+    throw createValidationError({ contactPhone: 'required' });
+  }
   const cityId = changes.cityId && getCity(changes.cityId).id;
   return toUser(context, await updateUser(context.database, user.id, { ...changes, cityId }));
 }
@@ -39,8 +45,7 @@ export async function deleteAccount(context: ServiceContext, userId: string): Pr
     await deleteVehicleRows(transaction, userId);
     await transaction.delete(users).where(eq(users.id, userId));
     // Search shares the names that sellers typed between ads, so those rows cannot cascade.
-    const jobName = 'delete-unused-titles';
-    await enqueueJob(transaction, jobName, {}, { jobKey: jobName, queueName: jobName });
+    await enqueueSingletonJob(transaction, 'delete-unused-titles');
   });
   await purgeDetachedPhotos(context);
 }

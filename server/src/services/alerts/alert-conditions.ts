@@ -1,6 +1,6 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { adSearch, adTitles } from '../../models/ad-search';
-import { normalizeBrandName } from './brand-names';
+import { normalizeBrandName } from '../catalogue/brands';
 import type { DealerStock } from './dealer-stock';
 
 export const TITLED_ADS = sql`${adSearch} join ${adTitles} on ${adTitles.id} = ${adSearch.titleId}`;

@@ -1,5 +1,5 @@
 import type { AdSummary, Alert } from '@tabelou/contract';
-import { formatVehicleTitle } from './dealer-stock';
+import { formatVehicleTitle } from '../vehicles/vehicle-title';
 import type { PushMessage } from './push-sender';
 
 const OUTLIER_WARNING = ' Preço muito abaixo do mercado: confirme o valor antes de negociar.';

@@ -47,11 +47,3 @@ export async function getDealerStock(
   const idleVehicles = activeVehicles.filter(({ daysInStock }) => daysInStock >= settings.idleDays);
   return { userId, settings, activeVehicles, idleVehicles };
 }
-
-export function formatVehicleTitle({
-  brand,
-  model,
-  modelYear,
-}: Pick<VehicleRow, 'brand' | 'model' | 'modelYear'>): string {
-  return `${brand} ${model} ${modelYear}`;
-}

@@ -1,4 +1,4 @@
-import { normalizeText } from '@tabelou/contract';
+import { getNameKey, normalizeText } from '@tabelou/contract';
 
 /** Brands whose display name is not FIPE's name in title case. */
 const BRAND_SPELLINGS = `AM General, BMW, BRM, BRP, BYD, byCristo, CAB Motors, CBT, CFMoto, Citroën,
@@ -42,4 +42,18 @@ export function getBrandDisplayName(fipeBrandName: string): string {
     DISPLAY_NAMES_BY_FIPE_NAME.get(normalizeText(fipeBrandName)) ??
     fipeBrandName.toLowerCase().replace(/(?<!\p{L})\p{L}/gu, (letter) => letter.toUpperCase())
   );
+}
+
+const BRANDS_BY_ALIAS_KEY = new Map(
+  [...BRAND_ALIASES].map(([alias, brand]) => [getNameKey(alias), brand]),
+);
+
+/** Returns the display name of a brand as someone typed it, such as "VW" or "FIAT". */
+export function normalizeBrandName(brand: string): string {
+  return BRANDS_BY_ALIAS_KEY.get(getNameKey(brand)) ?? getBrandDisplayName(brand);
+}
+
+/** Equal for all spellings and aliases of a brand. */
+export function getBrandKey(brand: string): string {
+  return getNameKey(normalizeBrandName(brand));
 }

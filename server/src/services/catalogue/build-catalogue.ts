@@ -1,9 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 import { fuelSchema, type CatalogueVersion, type Fuel } from '@tabelou/contract';
 import type { FipeVersionRow, YearFuel } from '../../models/fipe-versions';
-import { getBrandDisplayName } from './brands';
+import { getBrandDisplayName, getBrandKey } from './brands';
 import { deriveModels } from './derive-models';
-import { groupBy } from './group-by';
+import { groupBy } from '../../core/group-by';
 import { buildModelIndex, type ModelIndex } from './matching/model-index';
 
 export interface Catalogue {
@@ -11,6 +11,8 @@ export interface Catalogue {
   versions: CatalogueVersion[];
   versionsByCode: Map<string, CatalogueVersion>;
   yearFuelsByCode: Map<string, YearFuel[]>;
+  /** Display names by `getBrandKey`. */
+  brandsByKey: Map<string, string>;
   modelIndex: ModelIndex;
 }
 
@@ -65,6 +67,7 @@ export async function buildCatalogue(rows: FipeVersionRow[]): Promise<Catalogue>
     versions,
     versionsByCode: new Map(versions.map((version) => [version.fipeCode, version])),
     yearFuelsByCode: new Map(rows.map((row) => [row.fipeCode, row.yearFuels])),
+    brandsByKey: new Map([...rowsByBrand.keys()].map((brand) => [getBrandKey(brand), brand])),
     modelIndex: await buildModelIndex(versions),
   };
 }

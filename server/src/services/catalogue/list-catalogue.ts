@@ -1,5 +1,5 @@
 import {
-  normalizeText,
+  getNameKey,
   type CatalogueVersion,
   type ModelsQuery,
   type VehicleType,
@@ -7,6 +7,7 @@ import {
   type YearsQuery,
 } from '@tabelou/contract';
 import type { ServiceContext } from '../context';
+import { getBrandKey } from './brands';
 import { narrowFuels, type Catalogue } from './build-catalogue';
 import { getCatalogue } from './catalogue';
 
@@ -14,7 +15,7 @@ function listDistinct(versions: CatalogueVersion[], field: 'brand' | 'model'): s
   return [...new Set(versions.map((version) => version[field]))];
 }
 
-/** Compares `brand` and `model` without case and accents; an omitted one selects all. */
+/** Accepts any spelling of `brand` and `model`; an omitted one selects all. */
 function selectVersions(
   catalogue: Catalogue,
   query: { type: VehicleType; brand?: string; model?: string },
@@ -22,10 +23,12 @@ function selectVersions(
   let versions = catalogue.versions.filter((version) => version.type === query.type);
   for (const field of ['brand', 'model'] as const) {
     if (query[field] === undefined) continue;
-    const requestedName = normalizeText(query[field]);
-    const name = listDistinct(versions, field).find(
-      (item) => normalizeText(item) === requestedName,
-    );
+    const getKey = field === 'brand' ? getBrandKey : getNameKey;
+    const requestedName = query[field];
+    const names = listDistinct(versions, field);
+    const name = names.includes(requestedName)
+      ? requestedName
+      : names.find((item) => getKey(item) === getKey(requestedName));
     versions = versions.filter((version) => version[field] === name);
   }
   return versions;

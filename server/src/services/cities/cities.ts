@@ -1,5 +1,5 @@
-import { normalizeText, type City, type Coordinates } from '@tabelou/contract';
-import { criarApiMunicipios, ehUf, type Municipio } from 'municipios-brasil';
+import { getNameKey, type City, type Coordinates, type LocationQuery } from '@tabelou/contract';
+import { criarApiMunicipios, type Municipio } from 'municipios-brasil';
 import { municipios } from 'municipios-brasil/dados';
 import { createValidationError } from '../../core/errors';
 
@@ -35,26 +35,43 @@ export function getCity(cityId: number): City {
   return city;
 }
 
-/** Accepts a name or its start, optionally followed by the state. Empty text lists the capitals. */
+/** Capitals first, then by name. */
+const searchEntries = directory
+  .listar()
+  .map((entry) => ({
+    city: toCity(entry),
+    isCapital: entry.capital,
+    nameKey: getNameKey(entry.nome),
+  }))
+  .sort((first, second) => Number(second.isCapital) - Number(first.isCapital));
+
+/** Accepts part of a name, optionally followed by the state. Empty text lists the capitals. */
 export function searchCities(text: string): City[] {
-  const query = normalizeText(text);
-  if (query === '')
-    return directory.listar().flatMap((entry) => (entry.capital ? toCity(entry) : []));
-  const [, name = '', suffix = ''] = /^(.+?)[ ,/(-]+([a-z]{2})\)?$/.exec(query) ?? [];
-  const state = suffix.toUpperCase();
-  const matches = new Set([
-    ...directory.buscar(query, { limite: SUGGESTION_COUNT }),
-    ...(ehUf(state) ? directory.buscar(name, { uf: state, limite: SUGGESTION_COUNT }) : []),
-  ]);
-  return [...matches].slice(0, SUGGESTION_COUNT).map(toCity);
+  const key = getNameKey(text);
+  return searchEntries
+    .flatMap(({ city, nameKey }) => {
+      const fullKey = nameKey + city.state.toLowerCase();
+      const rank = [
+        nameKey === key,
+        fullKey === key,
+        fullKey.startsWith(key),
+        nameKey.includes(key),
+      ].indexOf(true);
+      return rank < 0 ? [] : { city, rank };
+    })
+    .sort((first, second) => first.rank - second.rank)
+    .slice(0, SUGGESTION_COUNT)
+    .map(({ city }) => city);
 }
 
 /** Returns null for a point far outside Brazil. */
-export function findNearestCity({ lat, lng }: Coordinates): City | null {
-  const { cidade, distanciaKm } = directory.maisProxima({ latitude: lat, longitude: lng });
-  return distanciaKm > MAX_NEAREST_DISTANCE_KM ? null : toCity(cidade);
+export function findNearestCity({ lat, lng, name = '' }: LocationQuery): City | null {
+  const nameKey = getNameKey(name);
+  const cities = findCityIdsWithin({ lat, lng }, MAX_NEAREST_DISTANCE_KM).map(getCity);
+  return cities.find((city) => getNameKey(city.name) === nameKey) ?? cities[0] ?? null;
 }
 
+/** Nearest first. */
 export function findCityIdsWithin({ lat, lng }: Coordinates, radiusKm: number): number[] {
   return directory
     .proximas({ latitude: lat, longitude: lng }, radiusKm)

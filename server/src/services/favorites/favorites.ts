@@ -9,6 +9,7 @@ import { getCatalogue } from '../catalogue/catalogue';
 import type { ServiceContext } from '../context';
 import { AD_SUMMARY_COLUMNS, buildAdSummaries } from '../vehicles/ad-summaries';
 import { buildCreationCursorCondition } from '../vehicles/creation-cursor';
+import { formatVehicleTitle } from '../vehicles/vehicle-title';
 import { indexById } from '../vehicles/vehicle-store';
 
 const PAGE_SIZE = 20;
@@ -74,7 +75,7 @@ export async function addFavorite(
     .where(and(eq(vehicles.id, vehicleId), vehicles.isPublic));
   if (!ad) throw createNotFoundError('vehicle', vehicleId);
   const version = ad.fipeCode && (await getCatalogue(context)).versionsByCode.get(ad.fipeCode);
-  const title = version ? `${version.brand} ${version.model} ${ad.modelYear}` : null;
+  const title = version ? formatVehicleTitle({ ...version, modelYear: ad.modelYear }) : null;
 
   await runWithUserLock(context, userId, async (transaction) => {
     const otherCount = await transaction.$count(

@@ -21,7 +21,7 @@ export interface CellParser<Value> {
   parse(text: string): Value | undefined;
 }
 
-const ZERO_KM_YEAR = 32000;
+export const PROVIDER_ZERO_KM_YEAR = 32000;
 const MAX_YEAR = 2999;
 const BOOLEAN_PATTERN = /^(?:(true|verdadeiro|sim|yes|1)|false|falso|nao|no|0)$/;
 const MONTH_PATTERNS = [
@@ -87,10 +87,12 @@ export const yearParser: CellParser<number> = {
 
 /** Reads `2020` or `2020 Flex`; the 0 km year gives null. */
 export const modelYearParser: CellParser<number | null> = {
-  expected: `a four-digit model year, or ${ZERO_KM_YEAR} for 0 km`,
+  expected: `a four-digit model year, or ${PROVIDER_ZERO_KM_YEAR} for 0 km`,
   parse(text) {
     const digits = text.replace(/\s+\p{L}[\p{L}\p{M}\s]*$/u, '');
-    return parseInteger(digits, ZERO_KM_YEAR, ZERO_KM_YEAR) ? null : yearParser.parse(digits);
+    return parseInteger(digits, PROVIDER_ZERO_KM_YEAR, PROVIDER_ZERO_KM_YEAR)
+      ? null
+      : yearParser.parse(digits);
   },
 };
 

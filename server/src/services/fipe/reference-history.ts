@@ -32,7 +32,11 @@ function selectSeries(
 }
 
 /** One index scan per key. A plain join would hash the whole table for a dealer's stock. */
-async function findHistoryRows(executor: Executor, values: CurrentRow[]): Promise<HistoryRow[]> {
+async function findHistoryRows(
+  executor: Executor,
+  values: CurrentRow[],
+  monthCount: number,
+): Promise<HistoryRow[]> {
   const keys = listDistinctKeys(values);
   if (keys.length === 0) return [];
   const history = executor
@@ -51,7 +55,7 @@ async function findHistoryRows(executor: Executor, values: CurrentRow[]): Promis
       sql`unnest(
         ${sql.param(keys.map((key) => key.fipeCode))}::text[],
         ${sql.param(keys.map((key) => key.modelYear))}::smallint[],
-        ${sql.param(keys.map((key) => shiftMonth(key.referenceMonth, 1 - HISTORY_MONTH_COUNT)))}::text[],
+        ${sql.param(keys.map((key) => shiftMonth(key.referenceMonth, 1 - monthCount)))}::text[],
         ${sql.param(keys.map((key) => key.referenceMonth))}::text[]
       ) as requested (fipe_code, model_year, first_month, last_month)`,
     )
@@ -59,15 +63,16 @@ async function findHistoryRows(executor: Executor, values: CurrentRow[]): Promis
     .orderBy(referenceMonth);
 }
 
-/** Returns each vehicle's rows, oldest first, in the 12 months that end with its current value. */
+/** Returns each vehicle's rows, oldest first, in the `monthCount` months that end with its current value. */
 async function findSeries(
   context: ServiceContext,
   executor: Executor,
   vehicles: VehicleIdentity[],
+  monthCount = HISTORY_MONTH_COUNT,
 ): Promise<HistoryRow[][]> {
   const results = await lookUpValues(context, executor, vehicles);
   const values = results.flatMap((result) => result.value ?? []);
-  const rowsByKey = groupByValueKey(await findHistoryRows(executor, values));
+  const rowsByKey = groupByValueKey(await findHistoryRows(executor, values, monthCount));
   return results.map((result) => selectSeries(result, rowsByKey));
 }
 
@@ -89,11 +94,19 @@ export async function findPreviousPriceLevels(
   executor: Executor,
   vehicles: (PricedVehicle & Pick<VehicleRow, 'status' | 'publishedAt'>)[],
 ): Promise<(PriceLevel | null)[]> {
-  const allSeries = await findSeries(context, executor, vehicles);
-  return vehicles.map(({ status, publishedAt, askingPriceCentavos }, index) => {
-    const [previousRow, currentRow] = allSeries[index]?.slice(-2) ?? [];
+  const seriesByVehicle = new Map<VehicleIdentity, HistoryRow[] | undefined>();
+  let ads = vehicles.filter(({ status }) => status === 'active');
+  // A year is read only for the ads whose series has a gap before its current month.
+  for (const monthCount of [2, HISTORY_MONTH_COUNT]) {
+    const allSeries = await findSeries(context, executor, ads, monthCount);
+    ads.forEach((ad, index) => seriesByVehicle.set(ad, allSeries[index]));
+    ads = ads.filter((ad) => seriesByVehicle.get(ad)?.length === 1);
+  }
+  return vehicles.map((vehicle) => {
+    const { publishedAt, askingPriceCentavos } = vehicle;
+    const [previousRow, currentRow] = seriesByVehicle.get(vehicle)?.slice(-2) ?? [];
     if (!previousRow || !currentRow || !askingPriceCentavos) return null;
-    if (status !== 'active' || !publishedAt || publishedAt >= currentRow.createdAt) return null;
+    if (!publishedAt || publishedAt >= currentRow.createdAt) return null;
     const previousLevel = comparePrice(askingPriceCentavos, previousRow.valueCentavos).priceLevel;
     const currentLevel = comparePrice(askingPriceCentavos, currentRow.valueCentavos).priceLevel;
     return previousLevel === currentLevel ? null : previousLevel;

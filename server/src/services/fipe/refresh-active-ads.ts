@@ -19,6 +19,8 @@ interface StaleKey {
 
 interface RefreshSummary {
   staleKeyCount: number;
+  /** The keys whose lookup the provider failed. */
+  failures: string[];
   outcomeCounts: Partial<Record<RefreshOutcome, number>>;
 }
 
@@ -55,13 +57,15 @@ export async function refreshActiveAdValues(context: ServiceContext): Promise<Re
     .where(lt(fipeLookups.startedAt, subHours(context.getNow(), NOT_FOUND_RETRY_HOURS)));
   const keys = await rankStaleKeys(context);
   const outcomeCounts: RefreshSummary['outcomeCounts'] = {};
+  const failures: string[] = [];
   for (const [index, key] of keys.entries()) {
     const outcome = await refreshValue(context, key, 'active_ads');
     if (outcome === 'unavailable') {
       outcomeCounts.unavailable = keys.length - index;
       break;
     }
+    if (outcome === 'failed') failures.push(formatValueKey(key));
     outcomeCounts[outcome] = (outcomeCounts[outcome] ?? 0) + 1;
   }
-  return { staleKeyCount: keys.length, outcomeCounts };
+  return { staleKeyCount: keys.length, outcomeCounts, failures };
 }

@@ -65,8 +65,10 @@ export async function syncFipeTables(context: ServiceContext): Promise<SyncSumma
   }
 
   const [currentMonth = null] = await listStoredMonths(context.database);
-  if (currentMonth === null && failures.length === 0) {
-    const message = `No table exists for the last ${LOOKBACK_MONTH_COUNT} months. Check FIPE_TABLE_URL.`;
+  // A dataset that has moved answers 404 for every month, which must not pass for healthy.
+  const lastMonth = shiftMonth(businessMonth, -1);
+  if ((currentMonth ?? '') < lastMonth && importedMonths.length === 0 && failures.length === 0) {
+    const message = `No table exists for ${lastMonth} or later. Check FIPE_TABLE_URL.`;
     await recordProviderFailure(context, 'table', new FipeProviderError(message));
     failures.push({ month: businessMonth, message });
   }

@@ -1,3 +1,5 @@
+import { groupBy } from '../../core/group-by';
+
 /** The `modelYear` of a version's 0 km value. */
 export const ZERO_KM_YEAR = 0;
 
@@ -16,10 +18,5 @@ export function listDistinctKeys<Key extends ValueKey>(keys: Key[]): Key[] {
 }
 
 export function groupByValueKey<Row extends ValueKey>(rows: Row[]): Map<string, Row[]> {
-  const groups = new Map<string, Row[]>();
-  for (const row of rows) {
-    const keyText = formatValueKey(row);
-    groups.set(keyText, [...(groups.get(keyText) ?? []), row]);
-  }
-  return groups;
+  return groupBy(rows, formatValueKey);
 }

@@ -5,7 +5,7 @@ import { ApiError } from '../../core/errors';
 import { enqueueJob } from '../../core/job-queue';
 import { runConcurrently } from '../../core/run-concurrently';
 import { importJobs, importPhotos, type ImportPhotoRow } from '../../models/imports';
-import { groupBy } from '../catalogue/group-by';
+import { groupBy } from '../../core/group-by';
 import type { ServiceContext } from '../context';
 import { addPhoto } from '../photos/add-photo';
 import { IMPORT_TIMEOUT_MS, MAX_CONCURRENT_REQUEST_COUNT } from './limits';

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { normalizeText } from '@tabelou/contract';
-import { groupBy } from '../catalogue/group-by';
+import { groupBy } from '../../core/group-by';
 import { fillMissingFields, hasConflictingFields, type ListedVehicle } from './listed-vehicle';
 import { getSiteName, getUrlKey, isHomePage } from './page-urls';
 

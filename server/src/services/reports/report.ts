@@ -2,9 +2,10 @@ import { toReais, type Report, type ReportPeriod, type ReportQuery } from '@tabe
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { normalizeBrandName } from '../alerts/brand-names';
-import { formatVehicleTitle, getDealerStock } from '../alerts/dealer-stock';
-import { groupBy } from '../catalogue/group-by';
+import { getDealerStock } from '../alerts/dealer-stock';
+import { getBrandKey, normalizeBrandName } from '../catalogue/brands';
+import { formatVehicleTitle } from '../vehicles/vehicle-title';
+import { groupBy } from '../../core/group-by';
 import type { ServiceContext } from '../context';
 import { resolveReportPeriod } from './report-period';
 import { listSalesGroups, sumSales, type SalesGroup } from './sales';
@@ -20,9 +21,10 @@ function summarizeProfit(groups: SalesGroup[]): { profit: number; soldCount: num
 /** Merges a brand's typed spellings, under the catalogue's spelling if any vehicle has it. */
 function groupByBrand(groups: SalesGroup[]): [string, SalesGroup[]][] {
   const groupsBySpelling = groupBy(groups, ({ brand }) => brand ?? '');
-  const spellingsByName = groupBy([...groupsBySpelling.keys()].sort(), normalizeBrandName);
-  return [...spellingsByName].map(([name, spellings]) => [
-    spellings.includes(name) ? name : (spellings[0] as string),
+  const spellingsByKey = groupBy([...groupsBySpelling.keys()].sort(), getBrandKey);
+  return [...spellingsByKey.values()].map((spellings) => [
+    spellings.find((spelling) => spelling === normalizeBrandName(spelling)) ??
+      (spellings[0] as string),
     spellings.flatMap((spelling) => groupsBySpelling.get(spelling) ?? []),
   ]);
 }

@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../../core/database';
 import { adSearch, type AdSearchRow } from '../../models/ad-search';
-import { groupBy } from '../catalogue/group-by';
+import { groupBy } from '../../core/group-by';
 
 const SAMPLE_SIZE = 4000;
 const SAMPLE_TTL_MS = 60_000;

@@ -1,6 +1,6 @@
 import type { SearchQuery } from '@tabelou/contract';
 import { LRUCache } from 'lru-cache';
-import { groupBy } from '../catalogue/group-by';
+import { groupBy } from '../../core/group-by';
 import { findCityIdsWithin, getCity, listCities } from '../cities/cities';
 
 const MAX_CACHED_CITY_ID_COUNT = 100_000;

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { PORTUGUESE_FUEL_NAMES, type AdDetail, type PriceComparison } from '@tabelou/contract';
 import { escape } from 'html-escaper';
 import { AD_PAGE_STYLE } from './ad-page-style';
+import { formatVehicleTitle } from './vehicle-title';
 
 const STYLE_HASH = createHash('sha256').update(AD_PAGE_STYLE).digest('base64');
 export const AD_PAGE_CONTENT_SECURITY_POLICY = `default-src 'none'; img-src 'self'; style-src 'sha256-${STYLE_HASH}'; base-uri 'none'; frame-ancestors 'none'`;
@@ -70,7 +71,7 @@ ${tags}
 
 /** The page behind a shared link. It is open to crawlers, so it omits the seller's phone. */
 export function renderAdPage(ad: AdDetail): string {
-  const title = `${ad.brand} ${ad.model} ${ad.modelYear}`;
+  const title = formatVehicleTitle(ad);
   const price = formatPrice(ad.askingPrice);
   const badge = getBadge(ad);
   const mileage = ad.zeroKm ? '0 km' : `${ad.km.toLocaleString('pt-BR')} km`;

@@ -4,9 +4,10 @@ import {
   vehicleFieldsSchema,
   type BulkResult,
   type CreateVehicleRequest,
+  type VehicleFields,
 } from '@tabelou/contract';
 import type { Transaction } from '../../core/database';
-import { createSchemaError, createValidationError } from '../../core/errors';
+import { createSchemaError, createValidationError, type ApiError } from '../../core/errors';
 import type { UserRow } from '../../models/users';
 import { runWithUserLock } from '../accounts/users';
 import { getCatalogue, type Catalogue } from '../catalogue/catalogue';
@@ -65,15 +66,22 @@ export function saveRows(
 
     const storedRows = await findOwnVehicles(transaction, ownerId, [...rowsById.keys()]);
     const targets = indexById(storedRows.filter(isVehicle));
+    const catalogue = await getCatalogue(context, transaction);
+    const changes: (VehicleFields | ApiError)[] = [];
+    for (const { id, type, fipeCode } of targets.values()) {
+      const { data, error } = vehicleFieldsSchema.safeParse(rowsById.get(id));
+      changes.push(
+        data
+          ? await fillBrandAndModel(catalogue, { type, fipeCode, ...data })
+          : createSchemaError(error, 'row'),
+      );
+    }
     const updateResults = await updateVehicles(
       context,
       transaction,
       owner,
       [...targets.values()],
-      (vehicle) => {
-        const { data, error } = vehicleFieldsSchema.safeParse(rowsById.get(vehicle.id));
-        return data ?? createSchemaError(error, 'row');
-      },
+      (_vehicle, index) => changes[index] ?? {},
     );
     const newRows = rows.filter((row) => !targets.has(row.id));
     return [

@@ -2,18 +2,18 @@ import { normalizeText, type CatalogueVersion } from '@tabelou/contract';
 import { distance } from 'fastest-levenshtein';
 import { createValidationError } from '../../core/errors';
 import type { VehicleRow } from '../../models/vehicles';
-import { BRAND_ALIASES, getBrandDisplayName } from '../catalogue/brands';
+import { getBrandKey } from '../catalogue/brands';
 import type { Catalogue } from '../catalogue/catalogue';
 import { matchVersions } from '../catalogue/match-versions';
 
 const LETTERS_PER_TYPING_ERROR = 5;
 
 function matchesBrand(catalogue: Catalogue, entry: CatalogueVersion, typedBrand: string): boolean {
-  const brand = BRAND_ALIASES.get(normalizeText(typedBrand)) ?? getBrandDisplayName(typedBrand);
-  const errorCount = distance(normalizeText(brand), normalizeText(entry.brand));
+  const brandKey = getBrandKey(typedBrand);
+  const errorCount = distance(brandKey, getBrandKey(entry.brand));
   if (errorCount === 0) return true;
-  const isOtherBrand = catalogue.versions.some((version) => version.brand === brand);
-  return !isOtherBrand && errorCount <= brand.length / LETTERS_PER_TYPING_ERROR;
+  const isOtherBrand = catalogue.brandsByKey.has(brandKey);
+  return !isOtherBrand && errorCount <= brandKey.length / LETTERS_PER_TYPING_ERROR;
 }
 
 /** Whether `name` is one or more whole words of `text`, whatever their spacing and punctuation. */
@@ -41,7 +41,11 @@ export function getCatalogueNames(
   catalogue: Catalogue,
   { fipeCode, type, brand, model }: Pick<VehicleRow, 'fipeCode' | 'type' | 'brand' | 'model'>,
 ): Partial<Pick<CatalogueVersion, 'brand' | 'model' | 'version'>> {
-  if (fipeCode === null) return {};
+  if (fipeCode === null) {
+    // A typed "vw" is stored as Volkswagen, so that reports and alerts see one brand.
+    const catalogueBrand = catalogue.brandsByKey.get(getBrandKey(brand ?? ''));
+    return catalogueBrand ? { brand: catalogueBrand } : {};
+  }
   const entry = catalogue.versionsByCode.get(fipeCode);
   if (!entry) throw createValidationError({ fipeCode: 'invalid' });
   const isSameVehicle =

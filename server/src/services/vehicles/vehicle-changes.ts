@@ -40,6 +40,12 @@ function assertStatusChange(vehicle: VehicleRow, status: VehicleStatus): void {
   }
 }
 
+/** A vehicle that is sold while withdrawn counts as never published, so that it stays private. */
+function getPublicationTime(vehicle: VehicleRow, status: VehicleStatus, now: Date): Date | null {
+  if (status === 'sold' && ['draft', 'archived'].includes(vehicle.status)) return null;
+  return vehicle.publishedAt ?? (status === 'active' ? now : null);
+}
+
 function findSaleErrors(vehicle: VehicleRow): FieldErrors {
   if (vehicle.status === 'sold') {
     return vehicle.salePriceCentavos === null ? { salePrice: 'required' } : {};
@@ -56,7 +62,7 @@ function assertValidVehicle(vehicle: VehicleRow, today: string): void {
   const errors = {
     ...findConsistencyErrors(fields, today),
     ...findSaleErrors(vehicle),
-    ...(vehicle.status === 'active' && findPublishErrors(fields, coverPhotoCount)),
+    ...(vehicle.status === 'active' && findPublishErrors(fields, coverPhotoCount, today)),
   };
   if (Object.keys(errors).length > 0) throw createValidationError(errors);
   if (vehicle.cityId !== null) getCity(vehicle.cityId);
@@ -73,7 +79,7 @@ export function applyVehicleChanges(
   const status = changes.status ?? vehicle.status;
   const changedVehicle: VehicleRow = {
     ...vehicle,
-    publishedAt: vehicle.publishedAt ?? (status === 'active' ? now : null),
+    publishedAt: getPublicationTime(vehicle, status, now),
     soldAt: status === 'sold' ? (vehicle.soldAt ?? today) : null,
     salePriceCentavos: status === 'sold' ? vehicle.salePriceCentavos : null,
     ...toColumnValues(changes),

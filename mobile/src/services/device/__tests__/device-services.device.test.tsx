@@ -15,7 +15,7 @@ import { setAppServices } from '@/services/app-services';
 import { createDeviceServices } from '../create-device-services';
 import { playSuccessFeedback } from '../haptics';
 import { openDialer, openExternalLink, openWhatsApp } from '../links';
-import { requestCoordinates } from '../location';
+import { requestLocation } from '../location';
 import { NativeCityMap } from '../NativeCityMap';
 import { pickPhotos } from '../photo-picker';
 
@@ -95,11 +95,12 @@ it('rounds the location, and reads none without permission', async () => {
   Location.requestForegroundPermissionsAsync
     .mockResolvedValueOnce({ status: 'denied' })
     .mockResolvedValueOnce({ status: 'granted' });
+  Location.reverseGeocodeAsync.mockResolvedValue([{ city: null, subregion: 'São Paulo' }]);
   Location.getCurrentPositionAsync.mockResolvedValue({
     coords: { latitude: -23.55052, longitude: -46.63331 },
   });
-  expect(await requestCoordinates()).toBe('denied');
-  expect(await requestCoordinates()).toEqual({ lat: -23.55, lng: -46.63 });
+  expect(await requestLocation()).toBe('denied');
+  expect(await requestLocation()).toEqual({ lat: -23.55, lng: -46.63, name: 'São Paulo' });
   expect(Location.getCurrentPositionAsync).toHaveBeenCalledTimes(1);
 });
 

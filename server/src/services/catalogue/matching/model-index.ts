@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { CatalogueVersion, VehicleType } from '@tabelou/contract';
 import { BRAND_ALIASES } from '../brands';
 import { expandTemplate } from '../expand-template';
-import { groupBy } from '../group-by';
+import { groupBy } from '../../../core/group-by';
 import { parseTerms } from './parse-terms';
 import { GENERIC_MODEL_WORDS } from './vocabulary';
 

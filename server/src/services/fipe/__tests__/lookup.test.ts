@@ -174,17 +174,20 @@ describe('getReferenceHistory', () => {
   });
 });
 
-it('reports the previous level of active ads whose level the new month changed', async () => {
-  await importTestTable(context, '2025-05', [{}]);
-  const earlierAds = await fixture.insertAds([
-    ARGO,
-    { ...ARGO, askingPriceCentavos: 7_000_000 },
-    { ...ARGO, status: 'archived' },
-    GOL,
-  ]);
-  fixture.advanceSeconds(60);
-  await importTestTable(context, '2025-06', [{ valueCentavos: 9_000_000 }]);
-  const ads = [...earlierAds, ...(await fixture.insertAds([ARGO]))];
-  const levels = await findPreviousPriceLevels(context, context.database, ads);
-  expect(levels).toEqual(['below', null, null, null, null]);
-});
+it.each(['2025-05', '2025-02'])(
+  'reports the level of %s that a new month changed',
+  async (month) => {
+    await importTestTable(context, month, [{}]);
+    const earlierAds = await fixture.insertAds([
+      ARGO,
+      { ...ARGO, askingPriceCentavos: 7_000_000 },
+      { ...ARGO, status: 'archived' },
+      GOL,
+    ]);
+    fixture.advanceSeconds(60);
+    await importTestTable(context, '2025-06', [{ valueCentavos: 9_000_000 }]);
+    const ads = [...earlierAds, ...(await fixture.insertAds([ARGO]))];
+    const levels = await findPreviousPriceLevels(context, context.database, ads);
+    expect(levels).toEqual(['below', null, null, null, null]);
+  },
+);

@@ -194,6 +194,7 @@ describe('the daily quota', () => {
 
     expect(await refreshActiveAdValues(context)).toEqual({
       staleKeyCount: 5,
+      failures: [],
       outcomeCounts: { refreshed: 4, unavailable: 1 },
     });
     expect(listRequestedCodes()).toEqual([4, 3, 2, 1].map((index) => keys[index].fipeCode));

@@ -64,6 +64,15 @@ it('names the setting when no month exists', async () => {
   expect(tableProvider.lastFailureMessage).toContain('FIPE_TABLE_URL');
 });
 
+it('fails when the provider has no table for two months, and keeps the stored one', async () => {
+  publishTable('2025-04', [ARGO]);
+  await syncFipeTables(context);
+  expect(await syncFipeTables(context)).toMatchObject({
+    currentMonth: '2025-04',
+    failures: [{ message: 'No table exists for 2025-05 or later. Check FIPE_TABLE_URL.' }],
+  });
+});
+
 it('gives two instances that sync together one table', async () => {
   publishTable('2025-06', [ARGO, GOL]);
   const summaries = await Promise.all([context, fixture.createInstance()].map(syncFipeTables));

@@ -1,6 +1,6 @@
 import { isTag, type Element } from 'domhandler';
 import type { CheerioAPI } from 'cheerio';
-import { groupBy } from '../../catalogue/group-by';
+import { groupBy } from '../../../core/group-by';
 
 /** Converts an XML element to its text, or to an object with an array for each child tag name. */
 export function convertXmlElement($: CheerioAPI, element: Element): unknown {

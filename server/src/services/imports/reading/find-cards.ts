@@ -1,4 +1,4 @@
-import { groupBy } from '../../catalogue/group-by';
+import { groupBy } from '../../../core/group-by';
 import type { PageContext } from './page-context';
 import { findPhotoUrls } from './photos';
 import type { PriceMention } from './prices';

@@ -1,5 +1,5 @@
 import { resolveUrl } from '../page-urls';
-import { groupBy } from '../../catalogue/group-by';
+import { groupBy } from '../../../core/group-by';
 import { listAncestry, listSubtree, type TextBlock } from './text-blocks';
 
 export const IMAGE_FILE_PATTERN = /\.(jpe?g|png|webp|avif)($|\?)/i;

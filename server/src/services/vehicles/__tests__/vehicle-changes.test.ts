@@ -41,6 +41,8 @@ it('keeps status, price, sale and first publication consistent through any seque
         const now = new Date(2026, 0, index + 1);
         const result = applyVehicleChanges(Object.freeze(vehicle), changes, catalogue, now);
         if (result instanceof ApiError) continue;
+        const wasWithdrawn = vehicle.status === 'draft' || vehicle.status === 'archived';
+        if (wasWithdrawn && result.status === 'sold') firstPublishedAt = null;
         vehicle = result;
         if (vehicle.status === 'active') {
           firstPublishedAt ??= now;
