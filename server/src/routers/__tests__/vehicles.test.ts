@@ -37,11 +37,18 @@ async function searchIds(brand: string) {
 }
 
 describe('POST /vehicles', () => {
-  it.each(['NULL', 'Aro 17", {teto\\solar}'])('stores and rewrites the text %s', async (description) => {
-    const { id } = (await seller.post('/vehicles', { type: 'car', description })).json();
-    const response = await seller.patch(`/vehicles/${id}`, { km: 1 });
-    expect(response.json()).toMatchObject({ description, colour: null, createdAt: NOW.toISOString() });
-  });
+  it.each(['NULL', 'Aro 17", {teto\\solar}'])(
+    'stores and rewrites the text %s',
+    async (description) => {
+      const { id } = (await seller.post('/vehicles', { type: 'car', description })).json();
+      const response = await seller.patch(`/vehicles/${id}`, { km: 1 });
+      expect(response.json()).toMatchObject({
+        description,
+        colour: null,
+        createdAt: NOW.toISOString(),
+      });
+    },
+  );
 
   it("needs only the type, takes the profile's city and ignores server-owned fields", async () => {
     const response = await seller.post('/vehicles', {
