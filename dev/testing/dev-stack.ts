@@ -10,7 +10,7 @@ export interface DevStack extends DevServer {
 }
 
 /** Finds an API port whose following ports are free too, below the ephemeral range. */
-async function findFreePortBlock(): Promise<number> {
+export async function findFreePortBlock(): Promise<number> {
   const port = randomInt(20_000, 30_000);
   for (const offset of [0, ...Object.values(PORT_OFFSETS)]) {
     if ((await getPort({ host: 'localhost', port: port + offset })) !== port + offset)
