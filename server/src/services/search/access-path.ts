@@ -27,12 +27,12 @@ export function listAccessPaths(
   const { type, modelIds, cityIds } = criteria;
   const paths: AccessPath[] = [];
   if (modelIds) paths.push({ keyField: 'modelId', keys: [...modelIds], indexOrder: sort });
+  if (cityIds) paths.push({ keyField: 'cityId', keys: [...cityIds], indexOrder: 'newest' });
   paths.push(
     sort === 'price'
       ? { keyField: 'type', keys: type ? [type] : vehicleTypeSchema.options, indexOrder: sort }
       : { keyField: null, keys: [null], indexOrder: sort },
   );
-  if (cityIds) paths.push({ keyField: 'cityId', keys: [...cityIds], indexOrder: 'newest' });
   const { yearMin = MIN_MODEL_YEAR, yearMax = maxYear } = criteria;
   const years: number[] = [];
   for (let year = yearMin; year <= yearMax; year++) years.push(year);
@@ -95,7 +95,10 @@ export function chooseAccessPath(
   sort: SearchSort,
   maxModelYear: number,
 ): AccessPath {
-  const paths = listAccessPaths(criteria, sort, maxModelYear);
+  // A path with few keys is quick to estimate, and its cost then cuts the other estimates short.
+  const paths = listAccessPaths(criteria, sort, maxModelYear).sort(
+    (left, right) => left.keys.length - right.keys.length,
+  );
   let best = { path: paths[0] as AccessPath, cost: Infinity };
   for (const path of paths) {
     let cost = path.keys.length * SEEK_COST;

@@ -1,7 +1,7 @@
-import { millisecondsInHour } from 'date-fns/constants';
 import type { ServiceContext } from '../context';
 import type { CurrentRow } from '../fipe/current-rows';
 import { lookUpValues, type VehicleIdentity } from '../fipe/lookup';
+import { getBusinessMonth } from '../fipe/months';
 import type { Revisions } from './revisions';
 
 type Value = CurrentRow | null;
@@ -20,9 +20,8 @@ function formatKey({ fipeCode, modelYear, fuel, zeroKm }: VehicleIdentity): stri
 export function createReferenceValueCache(context: ServiceContext): FindReferenceValues {
   let cached = { version: '', valuesByKey: new Map<string, Value>() };
   return async (vehicles, revisions) => {
-    // A value also becomes outdated when a month starts, which is always on the hour.
-    const hour = Math.floor(context.getNow().getTime() / millisecondsInHour);
-    const version = `${hour} ${revisions.referenceValues}`;
+    // A value also becomes outdated when a month starts.
+    const version = `${getBusinessMonth(context.getNow())} ${revisions.referenceValues}`;
     if (cached.version !== version) cached = { version, valuesByKey: new Map() };
     const { valuesByKey } = cached;
 

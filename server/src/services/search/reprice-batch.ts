@@ -53,6 +53,8 @@ export async function repriceBatch(
   { fipeCodes, lastPublishedAtMs, lastVehicleId }: RepricingRequestRow,
   batchSize: number,
 ): Promise<BatchResult> {
+  // Parallel workers would start for every batch and take cores from search.
+  await transaction.execute(sql`set local max_parallel_workers_per_gather = 0`);
   // Publication order is close to the tables' physical order, so a batch touches few pages.
   const sortKey = [adSearch.publishedAtMs, adSearch.vehicleId];
   const ads = await transaction
