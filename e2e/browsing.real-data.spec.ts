@@ -9,7 +9,7 @@ test('real ads on the whole FIPE table are found and compared', async ({ page, s
   await loadRealAds(stack.context);
   await page.goto('/');
   const searches = {
-    'corola xei 2020': 'Toyota Corolla',
+    'corola xei 2010': 'Toyota Corolla',
     'vw gol': 'Volkswagen Gol',
     'hr-v': 'Honda HR-V',
     cg160: 'Honda CG 160',
