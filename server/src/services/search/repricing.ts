@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { eq, sql } from 'drizzle-orm';
 import type { Executor, Transaction } from '../../core/database';
 import { enqueueJob } from '../../core/job-queue';
@@ -9,6 +10,8 @@ import { repriceBatch } from './reprice-batch';
 export const REPRICING_JOB_NAME = 'reprice-ads';
 /** Bounds how long a batch holds row locks and the event loop. */
 const DEFAULT_BATCH_SIZE = 1000;
+/** A batch fills PostgreSQL's buffers with dirty pages, which slow the searches beside it. */
+const BATCH_DELAY_MS = 40;
 /** A shutdown waits for the running job, so a job takes only a few seconds' worth of batches. */
 const JOB_BATCH_COUNT = 20;
 
@@ -77,6 +80,7 @@ export async function runPendingRepricing(
     const updatedCount = await runNextBatch(context, batchSize);
     if (updatedCount === null) return { repricedCount };
     repricedCount += updatedCount;
+    if (updatedCount > 0) await setTimeout(BATCH_DELAY_MS);
   }
   await enqueueRepricingJob(context.database);
   return { repricedCount };

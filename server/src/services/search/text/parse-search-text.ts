@@ -6,12 +6,10 @@ import {
 } from '@tabelou/contract';
 import { intersectTerms } from './bitmap';
 import { expandWord, findCompletions, findNearSpellings, isCatalogued } from './expand-word';
+import { isGeneration, isStopWord, removeConnectors } from './stop-words';
 import { getModelWord, type Collection, type Term, type WordIndex } from './word-index';
 import { splitText } from './words';
 
-const STOP_WORDS = new Set(
-  'ano modelo motors new novo nova usado usada seminovo seminova'.split(' '),
-);
 const YEAR_PAIR_PATTERN = /\b\d{2,4}\/\d{2,4}\b/g;
 
 interface ParsedText {
@@ -68,9 +66,10 @@ function widenTerms(index: WordIndex, words: ParsedWord[]): Term[] {
 function parseNameParts(index: WordIndex, parts: string[][]): Term[] {
   const words = joinSplitNames(index, parts).flatMap((tokens) => parsePart(index, tokens));
   const terms = words.map(({ term }) => term);
-  return terms.length < 2 || hasMatch(index, 'versionIds', terms)
-    ? terms
-    : widenTerms(index, words);
+  if (terms.length < 2 || hasMatch(index, 'versionIds', terms)) return terms;
+  const otherParts = parts.filter((tokens) => !isGeneration(tokens));
+  const hasGeneration = otherParts.length > 0 && otherParts.length < parts.length;
+  return hasGeneration ? parseNameParts(index, otherParts) : widenTerms(index, words);
 }
 
 function hasAnyMatch(index: WordIndex, terms: Term[]): boolean {
@@ -79,7 +78,7 @@ function hasAnyMatch(index: WordIndex, terms: Term[]): boolean {
 
 function splitSearchText(text: string): string[][] {
   // Normalization expands some characters into many, so the length limit is applied again.
-  const normalized = normalizeText(text).slice(0, MAX_SEARCH_TEXT_LENGTH);
+  const normalized = removeConnectors(normalizeText(text).slice(0, MAX_SEARCH_TEXT_LENGTH));
   return splitText(
     normalized.replace(YEAR_PAIR_PATTERN, (pair) => String(parseModelYear(pair).value ?? pair)),
   );
@@ -91,7 +90,7 @@ export function parseSearchText(index: WordIndex, text: string, maxModelYear: nu
     Number(token) >= MIN_MODEL_YEAR && Number(token) <= maxModelYear;
   const allParts = splitSearchText(text);
   if (allParts.length === 0) return { terms: [[]], modelYears: [] };
-  const parts = allParts.filter((tokens) => !STOP_WORDS.has(tokens.join('')));
+  const parts = allParts.filter((tokens) => !isStopWord(tokens));
   const nameParts = parts.filter((tokens) => !tokens.every(isYear));
   let terms = parseNameParts(index, nameParts);
 

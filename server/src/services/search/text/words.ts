@@ -17,6 +17,10 @@ const SYNONYMS: [RegExp, string][] = [
   [/\b([2-5]) ?portas\b/g, '$1p'],
   [/\bcabine (?=dupla|simples|estendida)(.)\w+/g, 'c$1'],
   [/\b(manual|mecanic[oa])\b/g, 'mec'],
+  [/\bautom(a|at|ati|atic[ao]?)?\b/g, 'aut'],
+  [/(?<![a-z])tb\b/g, 'turbo'],
+  [/\b(carro|moto)s\b/g, '$1'],
+  [/\bcaminhoes\b/g, 'caminhao'],
 ];
 
 /** Returns the tokens of each whitespace-separated part: "HR-V 1,8" is [[hr, v], [1.8]]. */
