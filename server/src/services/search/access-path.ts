@@ -18,7 +18,7 @@ export interface AccessPath {
   indexOrder: SearchSort;
 }
 
-/** Lists the paths that hold every match, the usually cheapest first. */
+/** Lists the paths that hold every match. */
 export function listAccessPaths(
   criteria: Criteria,
   sort: SearchSort,

@@ -8,7 +8,8 @@ import {
 import { resolveCityIds } from './city-filter';
 import { intersectTerms, listBits, type Bitmap } from './text/bitmap';
 import { parseSearchText } from './text/parse-search-text';
-import { getBrandWord, getModelWord, type WordIndex } from './text/word-index';
+import { getBrandWord, getModelWord, type Term, type WordIndex } from './text/word-index';
+import { TYPE_WORDS } from './text/words';
 
 /** A search in terms of `ad_search` columns. An undefined member restricts nothing. */
 export interface Criteria {
@@ -44,12 +45,15 @@ export function resolveCriteria(
   query: SearchQuery,
   maxModelYear: number,
 ): Criteria {
+  const nameTerms: Term[] = [];
+  if (query.brand) nameTerms.push(index.findExact(getBrandWord(query.brand)));
+  if (query.model) nameTerms.push(index.findExact(getModelWord(query.model)));
+  const typeTerms = query.type ? [index.findExact(TYPE_WORDS[query.type])] : [];
   const { terms, modelYears } = query.q
-    ? parseSearchText(index, query.q, maxModelYear)
+    ? parseSearchText(index, query.q, [...nameTerms, ...typeTerms], maxModelYear)
     : { terms: [], modelYears: [] };
-  if (query.brand) terms.push(index.findExact(getBrandWord(query.brand)));
-  if (query.model) terms.push(index.findExact(getModelWord(query.model)));
-  const titleBitmap = terms.length > 0 ? intersectTerms(index, 'titleIds', terms) : undefined;
+  const allTerms = [...terms, ...nameTerms];
+  const titleBitmap = allTerms.length > 0 ? intersectTerms(index, 'titleIds', allTerms) : undefined;
 
   let { yearMin, yearMax } = query;
   if (modelYears.length > 0) {

@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { eq, sql } from 'drizzle-orm';
-import type { Executor, Transaction } from '../../core/database';
-import { enqueueJob } from '../../core/job-queue';
+import type { Transaction } from '../../core/database';
+import { enqueueSingletonJob } from '../../core/job-queue';
 import { adSearch, repricingRequests } from '../../models/ad-search';
 import type { ServiceContext } from '../context';
 import { lockRepricing, waitForOpenSyncs } from './advisory-locks';
@@ -19,11 +19,6 @@ interface RepricingSummary {
   repricedCount: number;
 }
 
-function enqueueRepricingJob(executor: Executor): Promise<void> {
-  const options = { jobKey: REPRICING_JOB_NAME, queueName: REPRICING_JOB_NAME };
-  return enqueueJob(executor, REPRICING_JOB_NAME, {}, options);
-}
-
 /**
  * Queues the repricing of the ads with the codes in `keys`, or of every ad without `keys`. Call it
  * in the transaction that stores the reference values.
@@ -35,7 +30,7 @@ export async function requestRepricing(
   if (keys?.length === 0) return;
   const fipeCodes = keys ? [...new Set(keys.map((key) => key.fipeCode))] : null;
   await transaction.insert(repricingRequests).values({ fipeCodes });
-  await enqueueRepricingJob(transaction);
+  await enqueueSingletonJob(transaction, REPRICING_JOB_NAME);
 }
 
 /** Commits one batch with its progress. Returns its update count, or null when nothing is pending. */
@@ -82,7 +77,7 @@ export async function runPendingRepricing(
     repricedCount += updatedCount;
     if (updatedCount > 0) await setTimeout(BATCH_DELAY_MS);
   }
-  await enqueueRepricingJob(context.database);
+  await enqueueSingletonJob(context.database, REPRICING_JOB_NAME);
   return { repricedCount };
 }
 

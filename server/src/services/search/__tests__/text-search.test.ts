@@ -122,6 +122,7 @@ it.each([
   [{ model: 'HR-V' }, ['hrv', 'typedHrv']],
   [{ brand: 'dkw', model: 'vemaguet' }, ['vemaguet']],
   [{ brand: 'Honda', q: 'fan', type: 'motorcycle', yearMax: 2015 }, ['cg125']],
+  [{ q: '2008', model: '206' }, ['peugeot206']],
   [{ q: 'corolla 2020', yearMax: 2019 }, []],
   [{ brand: 'Toyota', model: 'Gol' }, []],
 ])('filters by %j', async (query, expectedNames) => {

@@ -84,8 +84,16 @@ function splitSearchText(text: string): string[][] {
   );
 }
 
-/** Returns the terms that a title must all match, and the model years that `text` spans. */
-export function parseSearchText(index: WordIndex, text: string, maxModelYear: number): ParsedText {
+/**
+ * Returns the terms that a title must all match, and the model years that `text` spans.
+ * `filterTerms`, those of the search's filters, only help to tell a model's number from a year.
+ */
+export function parseSearchText(
+  index: WordIndex,
+  text: string,
+  filterTerms: Term[],
+  maxModelYear: number,
+): ParsedText {
   const isYear = (token: string): boolean =>
     Number(token) >= MIN_MODEL_YEAR && Number(token) <= maxModelYear;
   const allParts = splitSearchText(text);
@@ -104,8 +112,9 @@ export function parseSearchText(index: WordIndex, text: string, maxModelYear: nu
   for (const year of parts.filter((tokens) => tokens.every(isYear)).flat()) {
     // The number names a model in "peugeot 2008" and a year in "peugeot 207 2008".
     const modelTerm = index.findExact(getModelWord(year));
-    const termsWithModel = [modelTerm, ...terms];
-    if (modelTerm.length > 0 && hasAnyMatch(index, termsWithModel)) terms = termsWithModel;
+    const isModel =
+      modelTerm.length > 0 && hasAnyMatch(index, [modelTerm, ...terms, ...filterTerms]);
+    if (isModel) terms.push(modelTerm);
     else modelYears.push(Number(year));
   }
   return { terms, modelYears };

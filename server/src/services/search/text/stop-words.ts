@@ -10,7 +10,7 @@ export function isStopWord(tokens: string[]): boolean {
   return STOP_WORD_PATTERN.test(tokens.join(''));
 }
 
-/** FIPE names only a few of the generations that buyers know: "Gol G4", but no "Civic G10". */
+/** FIPE does not name the generations that buyers know, such as "Gol G5" and "Civic G10". */
 export function isGeneration(tokens: string[]): boolean {
   return /^g\d\d?$/.test(tokens.join(''));
 }

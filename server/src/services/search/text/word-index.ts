@@ -1,13 +1,7 @@
-import type { CatalogueVersion, VehicleType } from '@tabelou/contract';
+import { getNameKey, type CatalogueVersion, type VehicleType } from '@tabelou/contract';
 import type { AdTitleRow } from '../../../models/ad-search';
-import {
-  getBrandKey,
-  getLetterMask,
-  getNameKey,
-  listNameWords,
-  listVersionWords,
-  splitText,
-} from './words';
+import { getBrandKey } from '../../catalogue/brands';
+import { getLetterMask, listNameWords, listVersionWords } from './words';
 
 export interface WordEntry {
   word: string;
@@ -88,15 +82,9 @@ export class WordIndex {
     const isCatalogued = collection === 'versionIds';
     if (isCatalogued) this.catalogueModelWords.add(brandWord + modelWord);
     // The model filter "Gol" also selects a typed "Gol G5", but "Onix" does not select "Onix Plus".
-    const catalogueModelWord = splitText(model)
-      .map((_, end, parts) =>
-        getModelWord(
-          parts
-            .slice(0, end + 1)
-            .flat()
-            .join(' '),
-        ),
-      )
+    const catalogueModelWord = model
+      .split(' ')
+      .map((_, end, parts) => getModelWord(parts.slice(0, end + 1).join('')))
       .findLast((word) => this.catalogueModelWords.has(brandWord + word));
     const filterWords = [brandWord, modelWord, catalogueModelWord ?? modelWord];
     const words = [...filterWords, ...listNameWords(type, brand, model)];

@@ -1,11 +1,11 @@
-import { normalizeText, type VehicleType } from '@tabelou/contract';
-import { BRAND_ALIASES, getBrandDisplayName } from '../../catalogue/brands';
+import { getNameKey, normalizeText, type VehicleType } from '@tabelou/contract';
+import { BRAND_ALIASES, getBrandKey } from '../../catalogue/brands';
 
 /** An engine size such as 1.6, a run of digits or a run of letters. */
 const TOKEN_PATTERN = /\d[.,]\d(?!\d)|\d+|\p{L}+/gu;
 const ABBREVIATION_PATTERN = /\p{L}{3,}\./gu;
 const MAX_JOINED_TOKEN_COUNT = 4;
-const TYPE_WORDS: Record<VehicleType, string> = {
+export const TYPE_WORDS: Record<VehicleType, string> = {
   car: 'carro',
   motorcycle: 'moto',
   truck: 'caminhao',
@@ -44,19 +44,9 @@ export function getLetterMask(word: string): number {
   return [...word].reduce((mask, letter) => mask | (1 << (letter.charCodeAt(0) % 32)), 0);
 }
 
-/** Equal for spellings that differ in case, accents, spaces or punctuation. */
-export function getNameKey(name: string): string {
-  return splitText(name).flat().join('');
-}
-
 const BRAND_KEYS_BY_ALIAS = new Map(
-  [...BRAND_ALIASES].map(([alias, brand]) => [getNameKey(alias), getNameKey(brand)]),
+  [...BRAND_ALIASES].map(([alias, brand]) => [getNameKey(alias), getBrandKey(brand)]),
 );
-
-export function getBrandKey(brand: string): string {
-  const key = getNameKey(getBrandDisplayName(brand));
-  return BRAND_KEYS_BY_ALIAS.get(key) ?? key;
-}
 
 export function listNameWords(type: VehicleType, brand: string, model: string): string[] {
   const brandKey = getBrandKey(brand);
