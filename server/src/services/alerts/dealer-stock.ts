@@ -1,9 +1,9 @@
 import { getBusinessDate, type AlertSettings } from '@tabelou/contract';
-import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../../core/database';
 import { vehicles, type VehicleRow } from '../../models/vehicles';
 import type { ServiceContext } from '../context';
 import { getDaysInStock } from '../vehicles/days-in-stock';
+import { buildActiveAdCondition } from '../vehicles/vehicle-store';
 import { getAlertSettings } from './alert-settings';
 
 const STOCK_COLUMNS = {
@@ -39,7 +39,7 @@ export async function getDealerStock(
   const rows = await executor
     .select(STOCK_COLUMNS)
     .from(vehicles)
-    .where(and(eq(vehicles.ownerId, userId), eq(vehicles.status, 'active')))
+    .where(buildActiveAdCondition(userId))
     .orderBy(vehicles.createdAt, vehicles.id);
   const activeVehicles = rows
     .map((row) => ({ ...row, daysInStock: getDaysInStock({ ...row, soldAt: null }, today) }))

@@ -1,5 +1,5 @@
 import { and, inArray, isNull, lte, or } from 'drizzle-orm';
-import { enqueueJob } from '../../core/job-queue';
+import { enqueueSingletonJob } from '../../core/job-queue';
 import { photos } from '../../models/photos';
 import type { ServiceContext } from '../context';
 
@@ -52,7 +52,6 @@ export async function purgeDetachedPhotos(context: ServiceContext): Promise<void
     await deleteDetachedPhotos(context, AbortSignal.timeout(INLINE_DELETION_TIMEOUT_MS));
   } catch (error) {
     context.logger.warn({ err: error }, 'Photo file deletion continues in a job');
-    const jobName = DELETE_PHOTO_FILES_JOB_NAME;
-    await enqueueJob(context.database, jobName, {}, { jobKey: jobName });
+    await enqueueSingletonJob(context.database, DELETE_PHOTO_FILES_JOB_NAME);
   }
 }

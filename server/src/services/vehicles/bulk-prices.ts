@@ -15,7 +15,8 @@ import { priceChangeRequests } from '../../models/price-change-requests';
 import type { VehicleRow } from '../../models/vehicles';
 import { runWithUserLock } from '../accounts/users';
 import type { ServiceContext } from '../context';
-import { findPriceComparisons } from '../fipe/price-comparisons';
+import { lookUpValues } from '../fipe/lookup';
+import { toPriceComparison } from '../fipe/price-comparisons';
 import { refuseSoldVehicle, toBulkResults } from './bulk-result';
 import {
   findOwnVehicles,
@@ -49,19 +50,6 @@ function applyPriceChange(
   return { ...vehicle, askingPriceCentavos };
 }
 
-async function findReferenceCentavos(
-  context: ServiceContext,
-  executor: Executor,
-  rows: VehicleRow[],
-): Promise<Map<string, number | null>> {
-  // A comparison needs a price, and any price yields the same reference value.
-  const pricedRows = rows.map((row) => ({ ...row, askingPriceCentavos: 1 }));
-  const comparisons = await findPriceComparisons(context, executor, pricedRows);
-  return new Map(
-    rows.map((row, index) => [row.id, toCentavos(comparisons[index]?.referenceValue ?? null)]),
-  );
-}
-
 /** Computes the new prices and their badges without storing them. */
 export async function previewPriceChange(
   context: ServiceContext,
@@ -71,22 +59,23 @@ export async function previewPriceChange(
   change: PriceChange,
 ): Promise<{ results: BulkResult[]; changedRows: VehicleRow[] }> {
   const targets = (await findOwnVehicles(executor, ownerId, vehicleIds)).map(refuseSoldVehicle);
-  const currentRows = indexById(targets.filter(isVehicle));
-  const references = await findReferenceCentavos(context, executor, [...currentRows.values()]);
+  const rows = targets.filter(isVehicle);
+  const currentRows = indexById(rows);
+  const lookups = await lookUpValues(context, executor, rows);
+  const valuesById = new Map(rows.map((row, index) => [row.id, lookups[index]?.value]));
   const outcomes = targets.map((target) =>
     isVehicle(target)
-      ? applyPriceChange(target, change, references.get(target.id) ?? null)
+      ? applyPriceChange(target, change, valuesById.get(target.id)?.valueCentavos ?? null)
       : target,
   );
   const changedRows = outcomes.filter(isVehicle);
-  const comparisons = await findPriceComparisons(context, executor, changedRows);
   const pricesById = new Map(
-    changedRows.map((row, index): [string, BulkResult['price']] => [
+    changedRows.map((row): [string, BulkResult['price']] => [
       row.id,
       {
         previousPrice: toReais(currentRows.get(row.id)?.askingPriceCentavos ?? null),
         newPrice: toReais(row.askingPriceCentavos as number),
-        priceComparison: comparisons[index] ?? null,
+        priceComparison: toPriceComparison(row.askingPriceCentavos, valuesById.get(row.id)),
       },
     ]),
   );

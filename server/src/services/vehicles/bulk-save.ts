@@ -37,9 +37,9 @@ async function createFromRows(
   context: ServiceContext,
   transaction: Transaction,
   owner: UserRow,
+  catalogue: Catalogue,
   rows: BulkRow[],
 ): Promise<BulkResult[]> {
-  const catalogue = await getCatalogue(context, transaction);
   const refusals: BulkResult[] = [];
   const draftsById = new Map<string, CreateVehicleRequest>();
   for (const row of rows) {
@@ -86,7 +86,7 @@ export function saveRows(
     const newRows = rows.filter((row) => !targets.has(row.id));
     return [
       ...toBulkResults([...targets.keys()], updateResults),
-      ...(await createFromRows(context, transaction, owner, newRows)),
+      ...(await createFromRows(context, transaction, owner, catalogue, newRows)),
     ];
   });
 }
