@@ -1,10 +1,11 @@
-import { comparePrice, toCentavos, type VehicleStatus } from '@tabelou/contract';
+import type { VehicleStatus } from '@tabelou/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ensureContactPhone } from '@/components/account/ContactPhoneSheet';
 import { confirmOutlierPrices } from '@/components/fipe/confirm-outlier-prices';
 import { hasErrorCode, isTransientError } from '@/lib/api-error';
 import type { VehicleDraft } from '@/lib/forms/vehicle-form';
+import { isOutlierPrice } from '@/lib/vehicle-checks';
 import { updateVehicle } from '@/services/api/vehicles.api';
 import { uploadDraft, type UploadProgress } from '@/services/draft-upload';
 import { invalidateVehicleQueries, queryClient } from '@/services/query-client';
@@ -28,7 +29,7 @@ async function hasOutlierPrice({ fields }: VehicleDraft): Promise<boolean> {
     .fetchQuery({ ...getReferenceQueryOptions(fields), retry: false })
     .catch(() => 'unavailable');
   if (typeof reference === 'string' || !fields.askingPrice) return false;
-  return comparePrice(toCentavos(fields.askingPrice), toCentavos(reference.value)).isPriceOutlier;
+  return isOutlierPrice(fields.askingPrice, reference.value);
 }
 
 /** `onStored` runs once the server has the fields and photos, even if publishing is then refused. */

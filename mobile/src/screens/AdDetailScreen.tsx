@@ -13,6 +13,7 @@ import { QueryPlaceholder, StaleNotice } from '@/components/ui/QueryState';
 import { ActionBar, Screen, ScrollContent } from '@/components/ui/Screen';
 import { formatMoney } from '@/i18n/format';
 import { hasErrorCode } from '@/lib/api-error';
+import { isOwnVehicle } from '@/lib/vehicle-checks';
 import { formatVehicleName, formatVehicleTitle } from '@/lib/vehicle-text';
 import { fetchAd } from '@/services/api/ads.api';
 import { getAppServices } from '@/services/app-services';
@@ -53,7 +54,7 @@ export function AdDetailScreen(): ReactNode {
     );
   }
 
-  const isOwnAd = 'purchaseCost' in ad;
+  const isOwnAd = isOwnVehicle(ad);
   return (
     <Screen
       title={formatVehicleName(ad)}

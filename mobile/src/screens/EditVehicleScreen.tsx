@@ -6,6 +6,7 @@ import { VehicleEditor } from '@/components/editor/VehicleEditor';
 import { QueryPlaceholder } from '@/components/ui/QueryState';
 import { Screen, ScrollContent } from '@/components/ui/Screen';
 import { toVehicleDraft } from '@/lib/forms/vehicle-form';
+import { isOwnVehicle } from '@/lib/vehicle-checks';
 import { fetchOwnVehicle } from '@/services/api/vehicles.api';
 import { findOfflineDraft } from '@/stores/offline-draft-store';
 
@@ -21,7 +22,7 @@ export function EditVehicleScreen(): ReactNode {
     gcTime: 0,
   });
   const vehicle = query.data;
-  if (vehicle && !('purchaseCost' in vehicle))
+  if (vehicle && !isOwnVehicle(vehicle))
     return <Redirect href={{ pathname: '/ad/[id]', params: { id } }} />;
   const draft = offlineDraft ?? (vehicle && toVehicleDraft(vehicle));
   const status = vehicle?.status ?? 'draft';

@@ -1,15 +1,11 @@
-import {
-  comparePrice,
-  toCentavos,
-  type ErrorResponse,
-  type VehicleFields,
-} from '@tabelou/contract';
+import type { ErrorResponse, VehicleFields } from '@tabelou/contract';
 import { t } from 'i18next';
 import { confirmOutlierPrices } from '@/components/fipe/confirm-outlier-prices';
 import { describeRefusal } from '@/i18n/error-messages';
 import { isRowChanged, type BulkRow, type RowErrors } from '@/lib/bulk/bulk-rows';
 import { COLUMN_NAMES } from '@/lib/bulk/columns';
 import { validateRow } from '@/lib/bulk/row-validation';
+import { isOutlierPrice } from '@/lib/vehicle-checks';
 import { runBulkAction } from '@/services/api/vehicles.api';
 import { updateBulkRows, useBulkEntryStore } from '@/stores/bulk-entry-store';
 import { showToast } from '@/stores/toast-store';
@@ -17,11 +13,7 @@ import { showToast } from '@/stores/toast-store';
 function isNewOutlier({ original }: BulkRow, { askingPrice }: VehicleFields): boolean {
   const reference =
     original?.vehicle.status === 'active' && original.vehicle.priceComparison?.referenceValue;
-  return Boolean(
-    reference &&
-    askingPrice &&
-    comparePrice(toCentavos(askingPrice), toCentavos(reference)).isPriceOutlier,
-  );
+  return Boolean(reference && askingPrice && isOutlierPrice(askingPrice, reference));
 }
 
 function toRowErrors(error: ErrorResponse): RowErrors {
